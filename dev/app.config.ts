@@ -1,0 +1,13 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** Native settings belong to the root app.config.ts, from which the development build is made. */
+const config: ExpoConfig = {
+  name: 'Odoledger',
+  slug: 'odoledger',
+  scheme: 'odoledger',
+  platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'automatic',
+  web: { output: 'single', favicon: '../assets/images/icon.png' },
+};
+
+export default config;

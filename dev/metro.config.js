@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const SHARED_DIRECTORIES = ['app', 'assets', 'src'];
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(...SHARED_DIRECTORIES.map((name) => path.join(__dirname, '..', name)));
+config.resolver.sourceExts.push('sql');
+// expo-sqlite runs on WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
