@@ -63,7 +63,7 @@ module.exports = defineConfig(
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     languageOptions: {
       parser: typescriptEslint.parser,
       parserOptions: { project: 'dev/tsconfig.json', tsconfigRootDir: __dirname },
