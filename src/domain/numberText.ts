@@ -3,17 +3,23 @@ import type { ParseResult } from './parseResult';
 
 export type IntegerError = 'empty' | 'invalid' | 'negative' | 'notInteger' | 'tooLarge';
 
-// Arabic-Indic and Persian digits: the low four bits of the code point are the digit's value.
-const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+/** The code points of zero in the Arabic, Persian, Devanagari, Bengali and Myanmar digits. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
 
 // One separator throughout, with groups of three digits or the Indian groups of two (1,23,456).
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([., '])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
+
+function convertToAsciiDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+  return zero === undefined ? character : String(codePoint - zero);
+}
 
 /** Maps the digits, separators, spaces and minus signs of localized keyboards to ASCII. */
 export function normalizeNumberText(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0660-\u1049]/g, convertToAsciiDigit)
     .replace(/\u066b/g, '.')
     .replace(/\u066c/g, ',')
     .replace(/\u2019/g, "'")
