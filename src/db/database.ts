@@ -1,0 +1,91 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { Timestamp } from '@/domain/model';
+
+import { runInTransaction, type SqliteConnection, type SqlValue } from './connection';
+import { migrateDatabase } from './migrate';
+
+/**
+ * A group of tables whose readers refresh together. `ledger` is every synced row, and `outbox`
+ * means that a local save is waiting for sync.
+ */
+export type ChangeTopic =
+  'ledger' | 'outbox' | 'sync' | 'notifications' | 'photoFiles' | 'entitlement';
+
+export type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
+
+export type Executor = SqliteRemoteDatabase;
+
+export interface Transaction extends Executor {
+  readonly startedAt: Timestamp;
+  createUuid(): string;
+  /** Reports `topic` to the subscribers after the commit. */
+  markChanged(topic: ChangeTopic): void;
+}
+
+/** Operations run one at a time, so calling `read` or `write` inside an operation deadlocks. */
+export interface Database {
+  read<Result>(operation: (executor: Executor) => Promise<Result>): Promise<Result>;
+  write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: ChangeListener): () => void;
+  /** Closes the file after the operations that are already queued. */
+  close(): Promise<void>;
+}
+
+interface DatabaseOptions {
+  connection: SqliteConnection;
+  getNow: () => Date;
+  createUuid: () => string;
+}
+
+export async function openDatabase(options: DatabaseOptions): Promise<Database> {
+  const { connection, getNow, createUuid } = options;
+  try {
+    await connection.execute('pragma journal_mode = wal');
+    await migrateDatabase(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  const listeners = new Set<ChangeListener>();
+  const executor = createExecutor(connection);
+
+  return {
+    read: (operation) => mutex.runExclusive(() => operation(executor)),
+
+    async write(operation) {
+      const topics = new Set<ChangeTopic>();
+      const result = await mutex.runExclusive(() => {
+        const transaction = Object.assign(createExecutor(connection), {
+          startedAt: getNow().toISOString(),
+          createUuid,
+          markChanged: (topic: ChangeTopic) => topics.add(topic),
+        });
+        return runInTransaction(connection, () => operation(transaction));
+      });
+      if (topics.size > 0) {
+        listeners.forEach((listener) => listener(topics));
+      }
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
+
+function createExecutor(connection: SqliteConnection): Executor {
+  return drizzle(async (sql, parameters: SqlValue[], method) => {
+    const rows = await connection.query(sql, parameters);
+    // For `get`, drizzle expects the first row itself, or undefined, although its type has no such case.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+}

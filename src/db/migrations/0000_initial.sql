@@ -1,0 +1,126 @@
+CREATE TABLE `outbox` (
+	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`type` text NOT NULL,
+	`row_id` text NOT NULL,
+	`revision` text NOT NULL,
+	`base_revision` text,
+	`row` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_by_row` ON `outbox` (`row_id`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`record_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`remote_key` text
+);
+--> statement-breakpoint
+CREATE INDEX `photos_by_record` ON `photos` (`record_id`);--> statement-breakpoint
+CREATE TABLE `preferences` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`currency` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `record_items` (
+	`record_id` text NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
+	`odometer_meters` integer,
+	`item_key` text NOT NULL,
+	PRIMARY KEY(`record_id`, `item_key`)
+);
+--> statement-breakpoint
+CREATE INDEX `record_items_by_item` ON `record_items` (`vehicle_id`,`item_key`,`date`,`odometer_meters`,`record_id`);--> statement-breakpoint
+CREATE TABLE `record_parts` (
+	`record_id` text NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
+	`odometer_meters` integer,
+	`position` integer NOT NULL,
+	`name` text NOT NULL,
+	`normalized_name` text NOT NULL,
+	`cost_minor` integer NOT NULL,
+	`quantity` integer NOT NULL,
+	PRIMARY KEY(`record_id`, `position`)
+);
+--> statement-breakpoint
+CREATE INDEX `record_parts_by_name` ON `record_parts` (`vehicle_id`,`normalized_name`,`date`);--> statement-breakpoint
+CREATE TABLE `service_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
+	`odometer_meters` integer,
+	`category` text NOT NULL,
+	`labor_minor` integer NOT NULL,
+	`total_minor` integer NOT NULL,
+	`is_total_overridden` integer NOT NULL,
+	`is_paid_by_previous_owner` integer NOT NULL,
+	`vendor` text,
+	`item_keys` text NOT NULL,
+	`parts` text NOT NULL,
+	`search_text` text NOT NULL,
+	`notes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `service_records_by_date` ON `service_records` (`vehicle_id`,`date`,`odometer_meters`,`id`,`category`,`is_paid_by_previous_owner`,`total_minor`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `service_records_by_odometer` ON `service_records` (`vehicle_id`,`odometer_meters`,`date`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `health_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`vehicle_id` text NOT NULL,
+	`key` text NOT NULL,
+	`name` text,
+	`interval_distance_meters` integer,
+	`interval_days` integer,
+	`source` text NOT NULL,
+	`initial_due_date` text
+);
+--> statement-breakpoint
+CREATE INDEX `health_items_by_vehicle` ON `health_items` (`vehicle_id`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `odometer_readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
+	`value_meters` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `odometer_readings_by_date` ON `odometer_readings` (`vehicle_id`,`date`,`value_meters`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `odometer_readings_by_value` ON `odometer_readings` (`vehicle_id`,`value_meters`,`date`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `vehicles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`name` text NOT NULL,
+	`make` text NOT NULL,
+	`model` text NOT NULL,
+	`year` integer,
+	`plate` text,
+	`powertrain` text NOT NULL,
+	`hybrid_fuel` text,
+	`purchase_date` text,
+	`purchase_odometer_meters` integer NOT NULL,
+	`unit` text NOT NULL,
+	`sold_date` text,
+	`replacement_monthly_cost_minor` integer
+);

@@ -1,0 +1,5 @@
+export * from './outbox';
+export * from './photos';
+export * from './preferences';
+export * from './records';
+export * from './vehicles';

@@ -1,0 +1,41 @@
+import { convertToMeters } from '@/domain/distance';
+import type { Vehicle } from '@/domain/model';
+
+import { healthItemAggregate, readingAggregate, vehicleAggregate } from '../aggregates';
+import { isAnyOf } from '../bulk';
+import type { Transaction } from '../database';
+import { createStandardItems } from '../health/healthItemWrites';
+import { deleteMatchingRecords } from '../records/recordWrites';
+import { healthItems, odometerReadings, serviceRecords, vehicles } from '../schema';
+import { deleteRows, type Edit, saveRows } from '../syncedRows';
+
+/** Saves new vehicles, each with its eight standard health items. */
+export async function createVehicles(
+  transaction: Transaction,
+  newVehicles: Vehicle[],
+): Promise<void> {
+  await saveVehicles(transaction, newVehicles);
+  await createStandardItems(transaction, newVehicles);
+}
+
+export function saveVehicles(
+  transaction: Transaction,
+  editedVehicles: Edit<Vehicle>[],
+): Promise<void> {
+  const edits = editedVehicles.map(({ purchaseOdometer, ...vehicle }) => ({
+    ...vehicle,
+    purchaseOdometerMeters: convertToMeters(purchaseOdometer, vehicle.unit),
+  }));
+  return saveRows(transaction, vehicleAggregate, edits);
+}
+
+/** Deletes the vehicles with their records, photos, readings and health items. */
+export async function deleteVehicles(
+  transaction: Transaction,
+  vehicleIds: string[],
+): Promise<void> {
+  await deleteMatchingRecords(transaction, isAnyOf(serviceRecords.vehicleId, vehicleIds));
+  await deleteRows(transaction, readingAggregate, isAnyOf(odometerReadings.vehicleId, vehicleIds));
+  await deleteRows(transaction, healthItemAggregate, isAnyOf(healthItems.vehicleId, vehicleIds));
+  await deleteRows(transaction, vehicleAggregate, isAnyOf(vehicles.id, vehicleIds));
+}

@@ -1,0 +1,34 @@
+import type { DistanceUnit } from './model';
+
+export const METERS_PER_UNIT: Record<DistanceUnit, number> = { mi: 1609.344, km: 1000 };
+
+export function convertToMeters(distance: number, unit: DistanceUnit): number {
+  return Math.round(distance * METERS_PER_UNIT[unit]);
+}
+
+/** Returns whole miles or kilometers. */
+export function convertFromMeters(meters: number, unit: DistanceUnit): number {
+  return Math.round(meters / METERS_PER_UNIT[unit]);
+}
+
+export function convertOptionalToMeters(
+  distance: number | null,
+  unit: DistanceUnit,
+): number | null {
+  return distance === null ? null : convertToMeters(distance, unit);
+}
+
+export function convertOptionalFromMeters(
+  meters: number | null,
+  unit: DistanceUnit,
+): number | null {
+  return meters === null ? null : convertFromMeters(meters, unit);
+}
+
+export function convertDistance(
+  distance: number,
+  sourceUnit: DistanceUnit,
+  targetUnit: DistanceUnit,
+): number {
+  return convertFromMeters(convertToMeters(distance, sourceUnit), targetUnit);
+}
