@@ -1,3 +1,9 @@
+CREATE TABLE `entitlement` (
+	`is_pro` integer NOT NULL,
+	`expires_at` text,
+	`last_verified_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,

@@ -1,3 +1,4 @@
+export * from './entitlement';
 export * from './outbox';
 export * from './photos';
 export * from './preferences';
