@@ -1,3 +1,24 @@
 import type { Translation } from '../translation';
 
-export const history: Translation<'history'> = {};
+export const history: Translation<'history'> = {
+  title: 'Verlauf',
+  allVehicles: 'Alle Fahrzeuge',
+  search: 'Notizen, Teile, Werkstatt suchen',
+  allCategories: 'Alle Kategorien',
+  recordCount_one: '{{formattedCount}} Eintrag',
+  recordCount_other: '{{formattedCount}} Einträge',
+  spend: 'Ausgaben',
+  distance: 'Strecke',
+  costPer: { mi: 'Kosten pro Meile', km: 'Kosten pro km' },
+  previousOwnerExcluded: 'Was ein Vorbesitzer bezahlt hat, zählt nicht mit.',
+  empty: {
+    title: 'Noch keine Einträge',
+    message: 'Trag eine Wartung oder Reparatur ein, oder fang mit den Belegen im Handschuhfach an.',
+  },
+  noResults: {
+    title: 'Keine passenden Einträge',
+    message:
+      'Versuch es mit einem anderen Wort, einer anderen Kategorie oder einem anderen Zeitraum.',
+    action: 'Alle Einträge anzeigen',
+  },
+};

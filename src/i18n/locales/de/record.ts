@@ -1,3 +1,78 @@
 import type { Translation } from '../translation';
 
-export const record: Translation<'record'> = {};
+export const record: Translation<'record'> = {
+  category: {
+    maintenance: 'Wartung',
+    repair: 'Reparatur',
+    part_replacement: 'Teiletausch',
+    inspection: 'Prüfung',
+    other: 'Sonstiges',
+  },
+  add: 'Neuer Eintrag',
+  previousOwner: 'Vorbesitzer',
+  field: {
+    vehicle: 'Fahrzeug',
+    date: 'Datum',
+    odometer: 'Kilometerstand',
+    category: 'Kategorie',
+    partsAndLabor: 'Teile und Arbeit',
+    labor: 'Arbeit',
+    adjustment: 'Steuer, Rabatte, Sonstiges',
+    total: 'Gesamt',
+    vendor: 'Werkstatt',
+    notes: 'Notizen',
+  },
+  form: {
+    newTitle: 'Neuer Eintrag',
+    editTitle: 'Eintrag bearbeiten',
+    moreCategories: 'Mehr',
+    items: 'Erneuert · Intervall beginnt neu',
+    itemsHint:
+      'Wähle nur, was ersetzt oder erneuert wurde: Ein Radwechsel ergibt keine neuen Reifen.',
+    odometerToday: 'Kilometerstand von heute',
+    odometerAge_one: 'Kilometerstand von gestern',
+    odometerAge_other: 'Kilometerstand von vor {{count}} Tagen',
+    odometerOptional: 'Steht nicht auf dem Beleg? Lass den Kilometerstand leer.',
+    useEstimate: 'Schätzung übernehmen: {{odometer}}',
+    useCalculatedTotal: 'Berechnete Summe verwenden',
+    totalOverridden: 'Teile und Arbeit ergeben {{amount}}',
+    vendorPlaceholder: 'Werkstatt, Händler oder Laden',
+    useSuggestion: '{{suggestion}} übernehmen',
+    save: 'Speichern',
+    saveAndAddAnother: 'Speichern und weiteren anlegen',
+    savedNotice: '{{amount}} am {{date}} gespeichert. Weiter mit dem nächsten Beleg.',
+    draftRestored: 'An diesem Eintrag hast du zuletzt gearbeitet.',
+    startOver: 'Neu beginnen',
+  },
+  payer: {
+    question: 'Das war, bevor du das Fahrzeug gekauft hast. Wer hat bezahlt?',
+    owner: 'Ich',
+    required: 'Wähle, wer bezahlt hat',
+    previousOwnerHint: 'Zählt für den Fahrzeugzustand, aber nicht zu deinen Ausgaben.',
+  },
+  part: {
+    add: 'Teil hinzufügen',
+    name: 'Teil',
+    namePlaceholder: 'Ölfilter',
+    quantity: 'Menge',
+    cost: 'Stückpreis',
+    quantityTimesCost: '{{quantity}} × {{cost}}',
+    editHint: 'Bearbeitet dieses Teil',
+    remove: 'Teil entfernen',
+    quantityNotInteger:
+      'Nur ganze Zahlen. Gib für 4,5 Liter die Menge 1 mit dem ganzen Betrag ein.',
+    limitReached: 'Ein Eintrag fasst bis zu {{limit}} Teile.',
+  },
+  detail: {
+    title: 'Eintrag',
+    renewed: 'Erneuert',
+    odometerUnknown: 'Nicht erfasst',
+    previousOwnerNotice:
+      'Von einem Vorbesitzer bezahlt. Zählt für den Fahrzeugzustand, aber nicht zu deinen Ausgaben.',
+    edit: 'Eintrag bearbeiten',
+    delete: 'Eintrag löschen',
+    deleteTitle: 'Diesen Eintrag löschen?',
+    deleteMessage:
+      'Seine Fotos werden mitgelöscht. Summen und Fahrzeugzustand werden ohne ihn neu berechnet.',
+  },
+};

@@ -1,1 +1,21 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  allVehicles: 'All vehicles',
+  search: 'Search notes, parts, vendors',
+  allCategories: 'All categories',
+  recordCount_one: '{{formattedCount}} record',
+  recordCount_other: '{{formattedCount}} records',
+  spend: 'Spend',
+  distance: 'Distance',
+  costPer: { mi: 'Cost per mile', km: 'Cost per km' },
+  previousOwnerExcluded: 'What a previous owner paid is not counted.',
+  empty: {
+    title: 'No records yet',
+    message: 'Log a service or repair, or start with the receipts in your glovebox.',
+  },
+  noResults: {
+    title: 'No matching records',
+    message: 'Try another word, category or period.',
+    action: 'Show all records',
+  },
+} as const;

@@ -1,1 +1,15 @@
-export const period = {} as const;
+export const period = {
+  label: 'Period',
+  last12Months: '12 months',
+  allTime: 'All time',
+  custom: 'Custom',
+  year: 'Year',
+  chooseYear: 'Calendar year',
+  chooseDates: 'Custom period',
+  startDate: 'From',
+  endDate: 'To',
+  apply: 'Apply',
+  range: '{{startDate}} – {{endDate}}',
+  since: 'Since {{date}}',
+  until: 'Until {{date}}',
+} as const;
