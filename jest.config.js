@@ -21,6 +21,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['<rootDir>/dev/testing/jestSetup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       presetPackagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),

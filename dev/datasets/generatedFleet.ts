@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { addDays } from '@/domain/calendarDate';
 import type { CalendarDate, Vehicle } from '@/domain/model';
 
-import { getDateBefore, type Dataset } from './dataset';
+import type { Dataset } from './dataset';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 import { SERVICES } from './serviceTemplates';
 
@@ -62,7 +63,7 @@ export function generateFleet(size: FleetSize, currentDate: CalendarDate): Datas
   const random = createSeededRandom(size.recordCount);
   const { ownershipDays } = size;
   const dates = range(ownershipDays + 1).map((dayIndex) =>
-    getDateBefore(currentDate, ownershipDays - dayIndex),
+    addDays(currentDate, dayIndex - ownershipDays),
   );
   const dataset: Dataset = { vehicles: [], records: [], readings: [] };
 

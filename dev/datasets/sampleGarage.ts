@@ -1,6 +1,7 @@
+import { addDays } from '@/domain/calendarDate';
 import type { CalendarDate, Vehicle } from '@/domain/model';
 
-import { getDateBefore, type Dataset } from './dataset';
+import type { Dataset } from './dataset';
 import { createSeededRandom } from './seededRandom';
 import { SERVICES } from './serviceTemplates';
 
@@ -139,7 +140,7 @@ export function createSampleGarage(currentDate: CalendarDate): Dataset {
   return {
     vehicles: SAMPLE_VEHICLES.map(({ vehicle, ownershipDays }) => ({
       ...vehicle,
-      purchaseDate: getDateBefore(currentDate, ownershipDays),
+      purchaseDate: addDays(currentDate, -ownershipDays),
       hybridFuel: null,
       unit: 'mi',
       soldDate: null,
@@ -149,7 +150,7 @@ export function createSampleGarage(currentDate: CalendarDate): Dataset {
         ...SERVICES[service],
         id: random.nextUuid(),
         vehicleId: vehicle.id,
-        date: getDateBefore(currentDate, ageDays),
+        date: addDays(currentDate, -ageDays),
         odometer,
         vendor,
       })),
@@ -157,7 +158,7 @@ export function createSampleGarage(currentDate: CalendarDate): Dataset {
     readings: SAMPLE_VEHICLES.map(({ vehicle, currentOdometer }) => ({
       id: random.nextUuid(),
       vehicleId: vehicle.id,
-      date: getDateBefore(currentDate, LATEST_READING_AGE_DAYS),
+      date: addDays(currentDate, -LATEST_READING_AGE_DAYS),
       value: currentOdometer,
     })),
   };
