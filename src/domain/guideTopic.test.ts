@@ -1,0 +1,15 @@
+import { expect, it } from 'vitest';
+
+import { getGuideTopic } from './guideTopic';
+
+it.each([
+  ['spark_plugs', 'petrol', null, 'spark_plugs'],
+  ['spark_plugs', 'diesel', null, 'glow_plugs'],
+  ['spark_plugs', 'hybrid', 'diesel', 'glow_plugs'],
+  ['spark_plugs', 'hybrid', 'petrol', 'spark_plugs'],
+  ['oil', 'diesel', null, 'oil'],
+  ['battery', 'electric', null, 'electric_battery'],
+  ['tires', 'electric', null, 'tires'],
+] as const)('maps %s on %s (%s) to the topic %s', (itemKey, powertrain, hybridFuel, topic) => {
+  expect(getGuideTopic(itemKey, { powertrain, hybridFuel })).toBe(topic);
+});
