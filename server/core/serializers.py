@@ -1,0 +1,55 @@
+from typing import Any
+
+from inflection import camelize
+from rest_framework import serializers
+from rest_framework.fields import Field
+from rest_framework.request import Request
+
+from core.errors import ErrorCode
+
+
+class CamelCaseSerializer(serializers.Serializer[Any]):
+    """Exposes snake_case fields under camelCase names, in data, errors and the OpenAPI schema.
+
+    Fields are renamed once per serializer, which is much cheaper than converting every key of a
+    large payload. `validated_data` keeps the snake_case names. For a model serializer, list this
+    class before `ModelSerializer`.
+    """
+
+    def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
+        renamed_fields = {}
+        for name, field in super().get_fields().items():
+            public_name = camelize(name, uppercase_first_letter=False)
+            if public_name != name and field.source is None:
+                field.source = name
+            renamed_fields[public_name] = field
+        return renamed_fields
+
+
+def validate_request(
+    serializer_class: type[serializers.Serializer[Any]], request: Request
+) -> dict[str, Any]:
+    """Returns the validated body of `request`, or raises `ValidationError`."""
+    serializer = serializer_class(data=request.data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+class ErrorSerializer(serializers.Serializer[Any]):
+    """The body of every 4xx and 5xx response."""
+
+    def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
+        # Declared here because `fields` is also an attribute of `Serializer`.
+        return {
+            "code": serializers.ChoiceField([code.value for code in ErrorCode]),
+            "message": serializers.CharField(help_text="Technical English, not for display."),
+            "fields": serializers.DictField(
+                child=serializers.ListField(child=serializers.CharField()),
+                required=False,
+                help_text="Messages by dotted field path.",
+            ),
+        }
+
+
+class HealthSerializer(serializers.Serializer[Any]):
+    status = serializers.CharField(help_text="Always `ok`; an outage is a 503.")
