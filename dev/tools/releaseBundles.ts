@@ -1,0 +1,27 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { runExpo } from './expoCli';
+import { PROJECT_DIRECTORY } from './paths';
+
+export const PLATFORMS = ['android', 'ios'] as const;
+type Platform = (typeof PLATFORMS)[number];
+
+/** Writes both platforms' bundles of the production entry to dist/. */
+export async function exportReleaseBundles(apiUrl: string): Promise<void> {
+  const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  await runExpo(['export', ...platformOptions, '--source-maps'], {
+    env: { EXPO_PUBLIC_API_URL: apiUrl },
+    stdio: 'inherit',
+  });
+}
+
+/** The module paths of the last exported bundle, each starting with a slash at the project root. */
+export function listBundledModules(platform: Platform): string[] {
+  const directory = path.join(PROJECT_DIRECTORY, 'dist/_expo/static/js', platform);
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.map'))
+    .flatMap(
+      (fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources,
+    );
+}
