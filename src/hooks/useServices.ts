@@ -1,0 +1,6 @@
+import { useRuntime } from '@/contexts/RuntimeContext';
+import type { AppServices } from '@/services/appServices';
+
+export function useServices(): AppServices {
+  return useRuntime().services;
+}

@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+
+import { deviceSqliteFiles } from '@/db/deviceSqliteFiles';
+
+import type { AppServices } from './appServices';
+import { deviceTokenStore } from './auth/deviceTokenStore';
+import { deviceClock } from './clock/deviceClock';
+import { deviceLifecycle } from './lifecycle/deviceLifecycle';
+import { getDeviceRegion } from './locale/deviceRegion';
+import { deviceNetwork } from './network/deviceNetwork';
+
+export function createDeviceServices(
+  apiUrl: string,
+  createBilling: AppServices['createBilling'],
+): AppServices {
+  return {
+    apiConfig: { baseURL: apiUrl },
+    clock: deviceClock,
+    deviceName: modelName ?? '',
+    keyValueStore: AsyncStorage,
+    lifecycle: deviceLifecycle,
+    network: deviceNetwork,
+    region: getDeviceRegion(),
+    sqliteFiles: deviceSqliteFiles,
+    tokenStore: deviceTokenStore,
+    createBilling,
+    createUuid: randomUUID,
+  };
+}
