@@ -1,3 +1,4 @@
+export * from './drafts';
 export * from './entitlement';
 export * from './outbox';
 export * from './photos';

@@ -38,6 +38,8 @@ export const serviceRecords = sqliteTable(
     index('service_records_by_odometer')
       .on(table.vehicleId, table.odometerMeters, table.date)
       .where(IS_LIVE_ROW),
+    // Supplies the order of History across all vehicles.
+    index('service_records_by_recency').on(table.date, table.odometerMeters).where(IS_LIVE_ROW),
   ],
 );
 

@@ -1,3 +1,8 @@
+CREATE TABLE `drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`is_pro` integer NOT NULL,
 	`expires_at` text,
@@ -82,6 +87,7 @@ CREATE TABLE `service_records` (
 --> statement-breakpoint
 CREATE INDEX `service_records_by_date` ON `service_records` (`vehicle_id`,`date`,`odometer_meters`,`id`,`category`,`is_paid_by_previous_owner`,`total_minor`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `service_records_by_odometer` ON `service_records` (`vehicle_id`,`odometer_meters`,`date`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `service_records_by_recency` ON `service_records` (`date`,`odometer_meters`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE TABLE `health_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
