@@ -1,6 +1,6 @@
 import BigNumber from 'bignumber.js';
 
-import { convertToMeters } from './distance';
+import { convertToMeters, METERS_PER_UNIT } from './distance';
 import type { DistanceUnit } from './model';
 
 export interface VehicleSpend {
@@ -48,9 +48,8 @@ export function convertCostPerDistance(
   sourceUnit: DistanceUnit,
   targetUnit: DistanceUnit,
 ): number {
-  // 1,000 units are a whole number of meters in both units, so the ratio is exact.
   return new BigNumber(rateMinor)
-    .times(convertToMeters(1000, targetUnit))
-    .dividedBy(convertToMeters(1000, sourceUnit))
+    .times(METERS_PER_UNIT[targetUnit])
+    .dividedBy(METERS_PER_UNIT[sourceUnit])
     .toNumber();
 }

@@ -1,0 +1,159 @@
+import { eq, isNull, type SQL, sql } from 'drizzle-orm';
+
+import { addDays } from '@/domain/calendarDate';
+import { convertFromMeters } from '@/domain/distance';
+import type { CalendarDate, DistanceUnit } from '@/domain/model';
+import {
+  estimateEdgeOdometer,
+  type OdometerContext,
+  type OdometerEntry,
+  type OdometerNeighbors,
+} from '@/domain/odometer';
+import type { DateRange } from '@/domain/period';
+
+import type { Executor } from '../database';
+import { odometerReadings, serviceRecords, vehicles } from '../schema';
+import { listVehicleSummaries } from '../vehicles/vehicleQueries';
+
+export interface VehicleDistances {
+  vehicleId: string;
+  unit: DistanceUnit;
+  /** The distance driven in each range, in `unit` and in the order of the ranges. */
+  distances: number[];
+}
+
+/** Each search selects the first entry in `order` whose date satisfies `operator`. */
+const ENTRY_SEARCHES = {
+  previous: { operator: '<=', order: 'date desc, meters desc' },
+  next: { operator: '>', order: 'date, meters' },
+  highestEarlier: { operator: '<', order: 'meters desc, date desc' },
+  // The unary plus makes SQLite use the date index: few entries are later than a new one.
+  lowestLater: { operator: '>', order: '+meters, date' },
+} satisfies Record<keyof OdometerContext, { operator: string; order: string }>;
+
+/**
+ * A subquery that is correlated with `vehicles` and returns `[date, meters]` as JSON, or null.
+ * Each source is limited to one row before the union, so that each is one index seek.
+ */
+function selectEntry(
+  search: keyof OdometerContext,
+  date: SQL,
+  excludedId = '',
+): SQL<string | null> {
+  const operator = sql.raw(ENTRY_SEARCHES[search].operator);
+  const order = sql.raw(ENTRY_SEARCHES[search].order);
+  const loggedSources = [
+    { table: serviceRecords, meters: serviceRecords.odometerMeters },
+    { table: odometerReadings, meters: odometerReadings.valueMeters },
+  ].map(
+    ({ table, meters }) => sql`select * from (
+      select ${table.date} as date, ${meters} as meters from ${table}
+      where ${table.vehicleId} = ${vehicles.id} and ${isNull(table.deletedAt)}
+        and ${table.date} ${operator} ${date} and ${meters} is not null
+        and ${table.id} != ${excludedId}
+      order by ${order} limit 1)`,
+  );
+  const purchaseSource = sql`select ${vehicles.purchaseDate}, ${vehicles.purchaseOdometerMeters}
+    where ${vehicles.purchaseDate} ${operator} ${date}`;
+  const sources = sql.join([...loggedSources, purchaseSource], sql` union all `);
+  return sql`(select json_array(date, meters) from (${sources}) order by ${order} limit 1)`;
+}
+
+function parseEntry(json: string | null, unit: DistanceUnit): OdometerEntry | null {
+  if (json === null) return null;
+  const [date, meters] = JSON.parse(json) as [CalendarDate, number];
+  return { date, value: convertFromMeters(meters, unit) };
+}
+
+/**
+ * Finds the readings, records and purchase that a value on `date` is checked against.
+ * `excludedId` is the record or reading that is being edited.
+ */
+export async function findOdometerContext(
+  executor: Executor,
+  target: { vehicleId: string; date: CalendarDate; excludedId?: string },
+): Promise<OdometerContext> {
+  const select = (search: keyof OdometerContext): SQL<string | null> =>
+    selectEntry(search, sql`${target.date}`, target.excludedId);
+  const [row] = await executor
+    .select({
+      unit: vehicles.unit,
+      previous: select('previous'),
+      next: select('next'),
+      highestEarlier: select('highestEarlier'),
+      lowestLater: select('lowestLater'),
+    })
+    .from(vehicles)
+    .where(eq(vehicles.id, target.vehicleId));
+  const getEntry = (search: keyof OdometerContext): OdometerEntry | null =>
+    row ? parseEntry(row[search], row.unit) : null;
+
+  return {
+    previous: getEntry('previous'),
+    next: getEntry('next'),
+    highestEarlier: getEntry('highestEarlier'),
+    lowestLater: getEntry('lowestLater'),
+  };
+}
+
+/** Returns a lookup of the estimated odometer at the end of each of `dates`, for each vehicle. */
+async function estimateOdometers(
+  executor: Executor,
+  dates: CalendarDate[],
+  vehicleId: string | undefined,
+): Promise<(vehicleId: string, date: CalendarDate) => number | null> {
+  const date = sql<CalendarDate>`edge.value`;
+  const rows = await executor
+    .select({
+      id: vehicles.id,
+      unit: vehicles.unit,
+      date,
+      previous: selectEntry('previous', date),
+      next: selectEntry('next', date),
+    })
+    .from(vehicles)
+    .crossJoin(sql`json_each(${JSON.stringify(dates)}) as edge`)
+    .where(vehicleId === undefined ? undefined : eq(vehicles.id, vehicleId));
+
+  const estimates = new Map(
+    rows.map((row) => {
+      const neighbors: OdometerNeighbors = {
+        previous: parseEntry(row.previous, row.unit),
+        next: parseEntry(row.next, row.unit),
+      };
+      return [`${row.id} ${row.date}`, estimateEdgeOdometer(row.date, neighbors)];
+    }),
+  );
+  return (id, edgeDate) => estimates.get(`${id} ${edgeDate}`) ?? null;
+}
+
+/**
+ * Lists the distance that the owner drove in each range, for one vehicle or for all, sold ones
+ * included. A range starts where the day before it ends, so adjacent ranges add up. An open start
+ * is the purchase odometer, and an open end the current odometer.
+ */
+export async function listDistancesDriven(
+  executor: Executor,
+  ranges: DateRange[],
+  vehicleId?: string,
+): Promise<VehicleDistances[]> {
+  const edges = ranges.map(({ startDate, endDate }) => ({
+    start: startDate === null ? null : addDays(startDate, -1),
+    end: endDate,
+  }));
+  const edgeDates = edges.flatMap(({ start, end }) => [start, end]).filter((date) => date !== null);
+  const getOdometer = await estimateOdometers(executor, edgeDates, vehicleId);
+  const summaries = await listVehicleSummaries(executor, vehicleId);
+
+  return summaries.map(({ vehicle: { id, unit, purchaseOdometer }, currentOdometer }) => {
+    // Entries below the purchase odometer are a previous owner's distance.
+    const getOwnOdometer = (date: CalendarDate): number =>
+      Math.max(getOdometer(id, date) ?? 0, purchaseOdometer);
+    const distances = edges.map(({ start, end }) => {
+      const startOdometer = start === null ? purchaseOdometer : getOwnOdometer(start);
+      const endOdometer = end === null ? currentOdometer : getOwnOdometer(end);
+      return Math.max(0, endOdometer - startOdometer);
+    });
+    return { vehicleId: id, unit, distances };
+  });
+}
