@@ -1,3 +1,5 @@
+import { DAYS_PER_YEAR } from './generalGuidance';
+
 export const DURATION_UNITS = ['days', 'months', 'years'] as const;
 export type DurationUnit = (typeof DURATION_UNITS)[number];
 
@@ -5,8 +7,6 @@ export interface Duration {
   count: number;
   unit: DurationUnit;
 }
-
-export const DAYS_PER_YEAR = 365;
 
 const DAYS_PER_UNIT: Record<DurationUnit, number> = {
   days: 1,

@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from './calendarDate';
+import type { ServiceIntervals } from './generalGuidance';
 import type { CalendarDate, HealthItem } from './model';
 
 export type AttentionStatus = 'due_soon' | 'overdue';
@@ -60,7 +61,7 @@ export function isAttentionStatus(status: ItemStatus): status is AttentionStatus
   return status === 'due_soon' || status === 'overdue';
 }
 
-export function hasInterval(item: Pick<HealthItem, 'intervalDistance' | 'intervalDays'>): boolean {
+export function hasInterval(item: ServiceIntervals): boolean {
   return item.intervalDistance !== null || item.intervalDays !== null;
 }
 

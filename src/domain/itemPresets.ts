@@ -1,4 +1,4 @@
-import { DAYS_PER_YEAR } from './duration';
+import { DAYS_PER_YEAR } from './generalGuidance';
 import type { DistanceUnit, Powertrain } from './model';
 
 export type ItemPresetKey =

@@ -1,14 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { getApproximateDuration, getExactDuration, type Duration } from '@/domain/duration';
+import type { ServiceIntervals } from '@/domain/generalGuidance';
 import type { IntervalKind, ItemHealth, ItemStatus } from '@/domain/itemHealth';
 import { isStandardItemKey, type DistanceUnit, type HealthItem } from '@/domain/model';
 import type { Lifespan } from '@/domain/partTimeline';
 import type { HealthScore } from '@/domain/vehicleHealth';
 
 import type { Formatter } from './formatter';
-
-type ItemIntervals = Pick<HealthItem, 'intervalDistance' | 'intervalDays'>;
 
 /** German inflects a duration after "in". */
 type DurationForm = 'duration' | 'dativeDuration';
@@ -25,7 +24,7 @@ export interface HealthPhrases {
   /** `336 mi over`, `277 days left` */
   describeIntervalRemaining(kind: IntervalKind, remaining: number, unit: DistanceUnit): string;
   /** `10,000 km or 1 year` */
-  describeIntervals(item: ItemIntervals, unit: DistanceUnit): string;
+  describeIntervals(item: ServiceIntervals, unit: DistanceUnit): string;
   /** `12,400 mi · 14 months` */
   describeLifespan(lifespan: Lifespan, unit: DistanceUnit): string;
   /** `3 of 8 known`; null when the score covers every item or none. */

@@ -82,7 +82,7 @@ export async function findVehicleSummary(
 
 const CREATION_ORDER = [asc(vehicles.createdAt), asc(vehicles.name), asc(vehicles.id)];
 
-function matchLiveVehicles(vehicleId?: string): SQL | undefined {
+export function matchLiveVehicles(vehicleId?: string): SQL | undefined {
   return and(
     isNull(vehicles.deletedAt),
     vehicleId === undefined ? undefined : eq(vehicles.id, vehicleId),
