@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpo } from '../tools/expoCli';
+import { createExpoCommand, runCommand } from '../tools/commands';
 import { createTemporaryDirectory, PROJECT_DIRECTORY } from '../tools/paths';
 import { runScript } from '../tools/runScript';
 
@@ -41,10 +41,7 @@ runScript(async () => {
     path.join(directory.path, 'node_modules'),
   );
 
-  await runExpo(['prebuild', '--no-install', directory.path], {
-    env: { CI: '1' },
-    stdio: 'inherit',
-  });
+  await runCommand(createExpoCommand(['prebuild', '--no-install', directory.path], { CI: '1' }));
 
   const readFile: ReadFile = (relativePath) =>
     readFileSync(path.join(directory.path, relativePath), 'utf8');

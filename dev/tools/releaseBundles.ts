@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpo } from './expoCli';
+import { createExpoCommand, runCommand } from './commands';
 import { PROJECT_DIRECTORY } from './paths';
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -10,10 +10,8 @@ type Platform = (typeof PLATFORMS)[number];
 /** Writes both platforms' bundles of the production entry to dist/. */
 export async function exportReleaseBundles(apiUrl: string): Promise<void> {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runExpo(['export', ...platformOptions, '--source-maps'], {
-    env: { EXPO_PUBLIC_API_URL: apiUrl },
-    stdio: 'inherit',
-  });
+  const expoArguments = ['export', ...platformOptions, '--source-maps'];
+  await runCommand(createExpoCommand(expoArguments, { EXPO_PUBLIC_API_URL: apiUrl }));
 }
 
 /** The module paths of the last exported bundle, each starting with a slash at the project root. */

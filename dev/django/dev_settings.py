@@ -1,0 +1,19 @@
+"""The production settings, changed for plain HTTP and the browser preview."""
+
+from config.settings import *
+
+SECURE_SSL_REDIRECT = False
+CSRF_COOKIE_SECURE = False
+
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_EXPOSE_HEADERS = ["Retry-After"]
+
+# The console e-mail backend prints sign-in codes, which Celery would otherwise log line by line.
+CELERY_WORKER_REDIRECT_STDOUTS = False
+
+# Keeps servers that share one Redis apart.
+REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]
+CACHES["default"]["KEY_PREFIX"] = REDIS_KEY_PREFIX
+CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = REDIS_KEY_PREFIX
+CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = f"{REDIS_KEY_PREFIX}:"
