@@ -21,7 +21,10 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['<rootDir>/dev/testing/jestSetup.ts'],
+    setupFiles: [
+      '<rootDir>/dev/testing/jestSetup.ts',
+      '<rootDir>/dev/testing/jestNativeModules.ts',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       presetPackagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),

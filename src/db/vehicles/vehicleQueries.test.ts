@@ -17,7 +17,7 @@ describe('current odometer', () => {
   it('is the purchase odometer without entries', async () => {
     const { readSummary } = await setUpVehicle({ unit: 'mi' });
 
-    expect((await readSummary()).currentOdometer).toBe(50_000);
+    expect((await readSummary())?.currentOdometer).toBe(50_000);
   });
 
   it('is the highest of the readings and the records', async () => {
@@ -25,7 +25,7 @@ describe('current odometer', () => {
     await seedReading(database, id, 51_000);
     await seedRecord(database, id, { odometer: 52_000 });
 
-    expect((await readSummary()).currentOdometer).toBe(52_000);
+    expect((await readSummary())?.currentOdometer).toBe(52_000);
   });
 
   it('drops when the entry that raised it is deleted', async () => {
@@ -35,7 +35,7 @@ describe('current odometer', () => {
 
     await database.write((transaction) => deleteRecords(transaction, [record.id]));
 
-    expect((await readSummary()).currentOdometer).toBe(51_000);
+    expect((await readSummary())?.currentOdometer).toBe(51_000);
   });
 
   it('ignores the entries of another vehicle', async () => {
@@ -43,7 +43,7 @@ describe('current odometer', () => {
     const otherVehicle = await seedVehicle(database);
     await seedRecord(database, otherVehicle.id, { odometer: 90_000, totalMinor: 100 });
 
-    expect(await readSummary()).toMatchObject({ currentOdometer: 50_000, totalSpendMinor: 0 });
+    expect(await readSummary())?.toMatchObject({ currentOdometer: 50_000, totalSpendMinor: 0 });
   });
 });
 
@@ -53,7 +53,7 @@ describe('total spend', () => {
     await seedRecord(database, id, { totalMinor: 50_000, isPaidByPreviousOwner: true });
     await seedRecord(database, id, { totalMinor: 20_000 });
 
-    expect((await readSummary()).totalSpendMinor).toBe(20_000);
+    expect((await readSummary())?.totalSpendMinor).toBe(20_000);
   });
 
   it('exceeds 32 bits', async () => {
@@ -61,7 +61,7 @@ describe('total spend', () => {
     await seedRecord(database, id, { totalMinor: 999_999_999_999 });
     await seedRecord(database, id, { totalMinor: 1 });
 
-    expect((await readSummary()).totalSpendMinor).toBe(1_000_000_000_000);
+    expect((await readSummary())?.totalSpendMinor).toBe(1_000_000_000_000);
   });
 });
 

@@ -1,0 +1,1 @@
+export { GaragePage as default } from '@/pages/GaragePage';

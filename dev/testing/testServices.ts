@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppServices } from '@/services/appServices';
+import type { Region } from '@/services/locale/region';
+
+import { createFakeBilling, type FakeBilling } from '../fakes/fakeBilling';
+import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
+import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle';
+import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
+import { createFakeTokenStore, createMemoryKeyValueStore } from '../fakes/memoryStores';
+import { createMemorySqliteFiles, type MemorySqliteFiles } from '../fakes/nodeSqlite';
+import { TEST_DATE } from './builders';
+
+export const US_REGION: Region = {
+  languageTag: 'en-US',
+  languageCode: 'en',
+  regionCode: 'US',
+  currency: 'USD',
+  distanceUnit: 'mi',
+};
+
+export const GERMAN_REGION: Region = {
+  languageTag: 'de-DE',
+  languageCode: 'de',
+  regionCode: 'DE',
+  currency: 'EUR',
+  distanceUnit: 'km',
+};
+
+/** `AppServices` with the controls of its fakes. */
+export interface TestServices extends AppServices {
+  billing: FakeBilling;
+  clock: FakeClock;
+  lifecycle: FakeLifecycle;
+  network: FakeNetwork;
+  sqliteFiles: MemorySqliteFiles;
+}
+
+export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
+  const clock = createFakeClock(new Date(`${TEST_DATE}T12:00:00`));
+  const billing = createFakeBilling({}, clock.getNow);
+  return {
+    apiConfig: {
+      baseURL: 'http://localhost',
+      adapter: 'fetch',
+      env: { fetch: () => Promise.reject(new TypeError('Failed to fetch')) },
+    },
+    billing,
+    clock,
+    deviceName: 'Test phone',
+    keyValueStore: createMemoryKeyValueStore(),
+    lifecycle: createFakeLifecycle(),
+    network: createFakeNetwork(),
+    region: US_REGION,
+    sqliteFiles: createMemorySqliteFiles(),
+    tokenStore: createFakeTokenStore(createMemoryKeyValueStore()),
+    createBilling: () => billing,
+    createUuid: randomUUID,
+    ...overrides,
+  };
+}

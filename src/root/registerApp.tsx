@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import type { AppServices } from '@/services/appServices';
+import { createRuntimeLoader } from '@/services/runtime';
+
+import { App } from './App';
+
+const routes = require.context('../../app', true, /\.tsx$/);
+
+/** Starts the app on `services`. `overlay` renders above the screens, inside the providers. */
+export function registerApp(services: AppServices, overlay?: ReactNode): void {
+  const loadRuntime = createRuntimeLoader(services);
+  void preventAutoHideAsync();
+  registerRootComponent(() => (
+    <App loadRuntime={loadRuntime} region={services.region}>
+      <ExpoRoot context={routes} />
+      {overlay}
+    </App>
+  ));
+}
