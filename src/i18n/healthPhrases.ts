@@ -5,7 +5,12 @@ import type { ServiceIntervals } from '@/domain/generalGuidance';
 import type { IntervalKind, ItemHealth, ItemStatus } from '@/domain/itemHealth';
 import { isStandardItemKey, type DistanceUnit, type HealthItem } from '@/domain/model';
 import type { Lifespan } from '@/domain/partTimeline';
-import type { HealthScore } from '@/domain/vehicleHealth';
+import {
+  findWorstItem,
+  listAttentionItems,
+  type HealthScore,
+  type VehicleHealth,
+} from '@/domain/vehicleHealth';
 
 import type { Formatter } from './formatter';
 
@@ -19,6 +24,8 @@ export interface HealthPhrases {
   describeStatus(item: ItemHealth, unit: DistanceUnit): string;
   /** `Oil overdue by 336 mi`, `Brakes due in 3,305 mi` */
   describeNamedStatus(item: ItemHealth, unit: DistanceUnit): string;
+  /** `Oil overdue by 336 mi · 1 more due`, `Nothing due` */
+  describeWorstItem(health: VehicleHealth, unit: DistanceUnit): string;
   /** `5,877 mi left · 277 days left`, or what an unknown item lacks. */
   describeRemaining(item: ItemHealth, unit: DistanceUnit): string;
   /** `336 mi over`, `277 days left` */
@@ -65,6 +72,20 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
     return kind === null || progress === null ? null : { kind, remaining: progress.remaining };
   }
 
+  function describeNamedStatus(item: ItemHealth, unit: DistanceUnit) {
+    const name = getItemName(item, t);
+    const limit = getLimit(item);
+    if (limit === null) return t('health.named.unknown', { name });
+    const { kind, remaining } = limit;
+    if (remaining === 0) return t(`health.named.dueNow.${kind}`, { name });
+    return remaining < 0
+      ? t('health.named.overdue', { name, amount: formatAmount(kind, remaining, unit) })
+      : t('health.named.dueIn', {
+          name,
+          amount: formatAmount(kind, remaining, unit, 'dativeDuration'),
+        });
+  }
+
   function describeKnownCount({ knownCount, applicableCount }: HealthScore) {
     return knownCount === 0 || knownCount === applicableCount
       ? null
@@ -74,6 +95,7 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
   return {
     describeIntervalRemaining,
     describeKnownCount,
+    describeNamedStatus,
 
     getStatusLabel: (status) => t(`health.status.${status}`),
 
@@ -89,18 +111,17 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
       return remaining === 0 ? remainingText : `${statusLabel} · ${remainingText}`;
     },
 
-    describeNamedStatus(item, unit) {
-      const name = getItemName(item, t);
-      const limit = getLimit(item);
-      if (limit === null) return t('health.named.unknown', { name });
-      const { kind, remaining } = limit;
-      if (remaining === 0) return t(`health.named.dueNow.${kind}`, { name });
-      return remaining < 0
-        ? t('health.named.overdue', { name, amount: formatAmount(kind, remaining, unit) })
-        : t('health.named.dueIn', {
-            name,
-            amount: formatAmount(kind, remaining, unit, 'dativeDuration'),
-          });
+    describeWorstItem(health, unit) {
+      const [worstItem, ...otherItems] = listAttentionItems(health);
+      if (worstItem === undefined) {
+        return t(
+          findWorstItem(health) ? 'health.attention.nothingDue' : 'health.attention.notSetUp',
+        );
+      }
+      const status = describeNamedStatus(worstItem, unit);
+      return otherItems.length === 0
+        ? status
+        : t('health.attention.andMore', { status, count: otherItems.length });
     },
 
     describeRemaining(item, unit) {

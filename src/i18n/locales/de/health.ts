@@ -49,4 +49,26 @@ export const health: Translation<'health'> = {
     knownCount: '{{knownCount}} von {{applicableCount}} bekannt',
     description: 'Zustand {{score}} von 100',
   },
+  attention: {
+    title: 'Steht an',
+    logIt: 'Eintragen',
+    logItFor: 'Eintragen: {{name}}',
+    nothingDue: 'Nichts fällig',
+    notSetUp: 'Zustand noch nicht eingerichtet',
+    andMore: '{{status}} · noch {{count}} fällig',
+    setUp_one: '{{count}} Punkt einrichten',
+    setUp_other: '{{count}} Punkte einrichten',
+    setUpHint_one: 'Sag ungefähr, wann er zuletzt dran war',
+    setUpHint_other: 'Sag ungefähr, wann sie zuletzt dran waren',
+  },
+  staleOdometer: {
+    title_one: 'Zeit für einen neuen Kilometerstand',
+    title_other: 'Zeit für neue Kilometerstände',
+    message_one:
+      '{{vehicleName}} wurde vor über einem Monat abgelesen. Bei deiner üblichen Fahrleistung ist jetzt wohl ein Service fällig: {{itemName}}.',
+    message_other:
+      '{{count}} Fahrzeuge wurden vor über einem Monat abgelesen. Bei ihrer üblichen Fahrleistung ist jetzt wohl an jedem ein Service fällig.',
+    action_one: 'Stand aktualisieren',
+    action_other: 'Stände aktualisieren',
+  },
 };

@@ -42,4 +42,26 @@ export const health = {
     knownCount: '{{knownCount}} of {{applicableCount}} known',
     description: 'Health score {{score}} of 100',
   },
+  attention: {
+    title: 'Needs attention',
+    logIt: 'Log it',
+    logItFor: 'Log it: {{name}}',
+    nothingDue: 'Nothing due',
+    notSetUp: 'Health not set up yet',
+    andMore: '{{status}} · {{count}} more due',
+    setUp_one: 'Set up {{count}} item',
+    setUp_other: 'Set up {{count}} items',
+    setUpHint_one: 'Say roughly when it was last done',
+    setUpHint_other: 'Say roughly when each was last done',
+  },
+  staleOdometer: {
+    title_one: 'Time for a new odometer reading',
+    title_other: 'Time for new odometer readings',
+    message_one:
+      '{{vehicleName}} was last read over a month ago. At your usual pace, a service is probably due by now: {{itemName}}.',
+    message_other:
+      '{{count}} vehicles were last read over a month ago. At their usual pace, a service is probably due on each by now.',
+    action_one: 'Update odometer',
+    action_other: 'Update odometers',
+  },
 } as const;
