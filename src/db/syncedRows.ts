@@ -1,5 +1,6 @@
 import { and, isNull, type SQL } from 'drizzle-orm';
 import type { AnySQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit';
 
 import type { Timestamp } from '@/domain/model';
 
@@ -7,7 +8,7 @@ import { isAnyOf, upsertRows } from './bulk';
 import type { Executor, Transaction } from './database';
 import { outbox, type SyncedRowType } from './schema';
 
-const ROWS_PER_DELETE = 1000;
+const ROWS_PER_BATCH = 1000;
 
 export interface SyncedRow {
   id: string;
@@ -84,22 +85,34 @@ export async function saveRows<Row extends SyncedRow>(
   await writeChanges(transaction, aggregate, changes);
 }
 
+/** Saves the result of `update` for each live row that matches `condition`. */
+export async function updateRows<Row extends SyncedRow>(
+  transaction: Transaction,
+  aggregate: Aggregate<Row>,
+  condition: SQL | undefined,
+  update: (row: Row) => Row,
+): Promise<void> {
+  const { table } = aggregate;
+  const matches = await transaction
+    .select({ id: table.id })
+    .from(table)
+    .where(and(condition, isNull(table.deletedAt)));
+  for (const batch of chunk(matches, ROWS_PER_BATCH)) {
+    const batchIds = batch.map((match) => match.id);
+    const rows = await aggregate.findRows(transaction, isAnyOf(table.id, batchIds));
+    const changes = rows.map((row) => ({ row: update(row), baseRevision: row.revision }));
+    await writeChanges(transaction, aggregate, changes);
+  }
+}
+
 /** Turns the live rows that match `condition` into tombstones, and queues them for sync. */
-export async function deleteRows<Row extends SyncedRow>(
+export function deleteRows<Row extends SyncedRow>(
   transaction: Transaction,
   aggregate: Aggregate<Row>,
   condition: SQL,
 ): Promise<void> {
-  const liveCondition = and(condition, isNull(aggregate.table.deletedAt));
-  let rows: Row[];
-  do {
-    rows = await aggregate.findRows(transaction, liveCondition, ROWS_PER_DELETE);
-    const changes = rows.map((row) => ({
-      row: { ...row, deletedAt: transaction.startedAt },
-      baseRevision: row.revision,
-    }));
-    await writeChanges(transaction, aggregate, changes);
-  } while (rows.length === ROWS_PER_DELETE);
+  const deletedAt = transaction.startedAt;
+  return updateRows(transaction, aggregate, condition, (row) => ({ ...row, deletedAt }));
 }
 
 /** Stores each row under a new revision and appends it to the outbox. */

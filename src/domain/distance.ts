@@ -32,3 +32,23 @@ export function convertDistance(
 ): number {
   return convertFromMeters(convertToMeters(distance, sourceUnit), targetUnit);
 }
+
+/** Returns the meters of the same number in another unit: 100 km becomes 100 mi. */
+export function relabelMeters(
+  meters: number,
+  sourceUnit: DistanceUnit,
+  targetUnit: DistanceUnit,
+): number {
+  return convertToMeters(convertFromMeters(meters, sourceUnit), targetUnit);
+}
+
+/** Keeps `storedMeters` while it still rounds to `distance`, so that saving again never drifts. */
+export function convertEditToMeters(
+  distance: number,
+  unit: DistanceUnit,
+  storedMeters: number | undefined,
+): number {
+  return storedMeters !== undefined && convertFromMeters(storedMeters, unit) === distance
+    ? storedMeters
+    : convertToMeters(distance, unit);
+}

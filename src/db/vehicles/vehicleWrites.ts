@@ -1,4 +1,4 @@
-import { convertToMeters } from '@/domain/distance';
+import { convertEditToMeters } from '@/domain/distance';
 import type { Vehicle } from '@/domain/model';
 
 import { healthItemAggregate, readingAggregate, vehicleAggregate } from '../aggregates';
@@ -18,15 +18,22 @@ export async function createVehicles(
   await createStandardItems(transaction, newVehicles);
 }
 
-export function saveVehicles(
+export async function saveVehicles(
   transaction: Transaction,
   editedVehicles: Edit<Vehicle>[],
 ): Promise<void> {
-  const edits = editedVehicles.map(({ purchaseOdometer, ...vehicle }) => ({
-    ...vehicle,
-    purchaseOdometerMeters: convertToMeters(purchaseOdometer, vehicle.unit),
-  }));
-  return saveRows(transaction, vehicleAggregate, edits);
+  const vehicleIds = editedVehicles.map((vehicle) => vehicle.id);
+  const storedRows = await vehicleAggregate.findRows(transaction, isAnyOf(vehicles.id, vehicleIds));
+  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+
+  const edits = editedVehicles.map(({ purchaseOdometer, ...vehicle }) => {
+    const storedMeters = storedRowsById.get(vehicle.id)?.purchaseOdometerMeters;
+    return {
+      ...vehicle,
+      purchaseOdometerMeters: convertEditToMeters(purchaseOdometer, vehicle.unit, storedMeters),
+    };
+  });
+  await saveRows(transaction, vehicleAggregate, edits);
 }
 
 /** Deletes the vehicles with their records, photos, readings and health items. */
