@@ -29,10 +29,16 @@ export type Edit<Value> = Value & { revision?: string };
 
 export type RowEdit<Row extends SyncedRow> = Edit<Omit<Row, keyof SyncedRow> & { id: string }>;
 
+type TextColumn<IsNotNull extends boolean> = AnySQLiteColumn<{ data: string; notNull: IsNotNull }>;
+
+export type SyncedTable = SQLiteTable &
+  Record<'id' | 'revision' | 'createdAt', TextColumn<true>> &
+  Record<'deletedAt', TextColumn<false>>;
+
 /** The storage of one synced type. `Row` is the shape that travels to the server. */
 export interface Aggregate<Row extends SyncedRow> {
   type: SyncedRowType;
-  table: SQLiteTable & Record<keyof SyncedRow, AnySQLiteColumn<{ data: string }>>;
+  table: SyncedTable;
   /** Includes tombstones unless `condition` excludes them. */
   findRows(executor: Executor, condition: SQL | undefined, limit?: number): Promise<Row[]>;
   /** Writes the rows unchanged and queues nothing. Local edits use `saveRows`. */
@@ -43,9 +49,10 @@ export interface Aggregate<Row extends SyncedRow> {
 export const NO_LIMIT = -1;
 
 /** Defines an aggregate whose rows are exactly the rows of `table`. */
-export function defineTableAggregate<
-  Table extends Aggregate<SyncedRow>['table'] & { $inferSelect: SyncedRow },
->(type: SyncedRowType, table: Table): Aggregate<Table['$inferSelect']> {
+export function defineTableAggregate<Table extends SyncedTable & { $inferSelect: SyncedRow }>(
+  type: SyncedRowType,
+  table: Table,
+): Aggregate<Table['$inferSelect']> {
   return {
     type,
     table,
