@@ -60,11 +60,11 @@ describe('estimateEdgeOdometer', () => {
 
 describe('findOdometerWarning', () => {
   it.each([
-    [69_999, { kind: 'belowEarlier', reference: previous }],
+    [69_999, { kind: 'belowEarlier', value: 69_999, reference: previous }],
     [70_000, null],
     [78_000, null],
     [80_000, null],
-    [87_000, { kind: 'aboveLater', reference: next }],
+    [87_000, { kind: 'aboveLater', value: 87_000, reference: next }],
   ])('checks %i against an earlier and a later entry', (value, expected) => {
     const entry = { date: '2026-03-20', value };
     expect(findOdometerWarning(entry, createContext(previous, next), 'mi')).toEqual(expected);
@@ -75,6 +75,7 @@ describe('findOdometerWarning', () => {
     const entry = { date: '2026-01-01', value: 1_999_105 };
     expect(findOdometerWarning(entry, createContext(reference, null), 'km')).toEqual({
       kind: 'largeJump',
+      value: 1_999_105,
       reference,
     });
   });

@@ -23,7 +23,8 @@ export interface OdometerContext extends OdometerNeighbors {
 
 export interface OdometerWarning {
   kind: 'belowEarlier' | 'aboveLater' | 'largeJump';
-  /** The entry that the new value disagrees with. */
+  value: number;
+  /** The entry that `value` disagrees with. */
   reference: OdometerEntry;
 }
 
@@ -52,23 +53,23 @@ export function estimateEdgeOdometer(
   return interpolateOdometer(date, neighbors) ?? nearestEntry?.value ?? null;
 }
 
-/** Returns the reason to confirm `entry` before it is saved, or null when it is plausible. */
+/** Returns the reason to confirm an entry before it is saved, or null when it is plausible. */
 export function findOdometerWarning(
-  entry: OdometerEntry,
+  { date, value }: OdometerEntry,
   { previous, highestEarlier, lowestLater }: OdometerContext,
   unit: DistanceUnit,
 ): OdometerWarning | null {
-  if (highestEarlier !== null && entry.value < highestEarlier.value) {
-    return { kind: 'belowEarlier', reference: highestEarlier };
+  if (highestEarlier !== null && value < highestEarlier.value) {
+    return { kind: 'belowEarlier', value, reference: highestEarlier };
   }
-  if (lowestLater !== null && entry.value > lowestLater.value) {
-    return { kind: 'aboveLater', reference: lowestLater };
+  if (lowestLater !== null && value > lowestLater.value) {
+    return { kind: 'aboveLater', value, reference: lowestLater };
   }
   if (previous === null) return null;
 
-  const dayCount = Math.max(1, countDaysBetween(previous.date, entry.date));
+  const dayCount = Math.max(1, countDaysBetween(previous.date, date));
   const maxDistance = Math.min(MAX_JUMP, dayCount * MAX_DAILY_DISTANCE[unit]);
-  return entry.value - previous.value > maxDistance
-    ? { kind: 'largeJump', reference: previous }
+  return value - previous.value > maxDistance
+    ? { kind: 'largeJump', value, reference: previous }
     : null;
 }

@@ -22,14 +22,17 @@ export interface VehicleDistances {
   distances: number[];
 }
 
-/** Each search selects the first entry in `order` whose date satisfies `operator`. */
+/**
+ * Each search selects the first entry in `order` that passes `comparison` with the target date.
+ * A unary plus keeps SQLite from using that column's index. With the two below, a search visits
+ * only the entries after the target date, and a new entry has few of those.
+ */
 const ENTRY_SEARCHES = {
-  previous: { operator: '<=', order: 'date desc, meters desc' },
-  next: { operator: '>', order: 'date, meters' },
-  highestEarlier: { operator: '<', order: 'meters desc, date desc' },
-  // The unary plus makes SQLite use the date index: few entries are later than a new one.
-  lowestLater: { operator: '>', order: '+meters, date' },
-} satisfies Record<keyof OdometerContext, { operator: string; order: string }>;
+  previous: { comparison: 'date <=', order: 'date desc, meters desc' },
+  next: { comparison: 'date >', order: 'date, meters' },
+  highestEarlier: { comparison: '+date <', order: 'meters desc, date desc' },
+  lowestLater: { comparison: 'date >', order: '+meters, date' },
+} satisfies Record<keyof OdometerContext, { comparison: string; order: string }>;
 
 /**
  * A subquery that is correlated with `vehicles` and returns `[date, meters]` as JSON, or null.
@@ -40,7 +43,7 @@ function selectEntry(
   date: SQL,
   excludedId = '',
 ): SQL<string | null> {
-  const operator = sql.raw(ENTRY_SEARCHES[search].operator);
+  const condition = sql`${sql.raw(ENTRY_SEARCHES[search].comparison)} ${date}`;
   const order = sql.raw(ENTRY_SEARCHES[search].order);
   const loggedSources = [
     { table: serviceRecords, meters: serviceRecords.odometerMeters },
@@ -49,12 +52,12 @@ function selectEntry(
     ({ table, meters }) => sql`select * from (
       select ${table.date} as date, ${meters} as meters from ${table}
       where ${table.vehicleId} = ${vehicles.id} and ${isNull(table.deletedAt)}
-        and ${table.date} ${operator} ${date} and ${meters} is not null
+        and ${condition} and ${meters} is not null
         and ${table.id} != ${excludedId}
       order by ${order} limit 1)`,
   );
-  const purchaseSource = sql`select ${vehicles.purchaseDate}, ${vehicles.purchaseOdometerMeters}
-    where ${vehicles.purchaseDate} ${operator} ${date}`;
+  const purchaseSource = sql`select ${vehicles.purchaseDate} as date, ${vehicles.purchaseOdometerMeters}
+    where ${condition}`;
   const sources = sql.join([...loggedSources, purchaseSource], sql` union all `);
   return sql`(select json_array(date, meters) from (${sources}) order by ${order} limit 1)`;
 }

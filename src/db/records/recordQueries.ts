@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, min, type SQL, sql } from 'drizzle-orm';
 
 import { convertOptionalFromMeters } from '@/domain/distance';
 import type { CalendarDate, DistanceUnit, ItemKey, ServiceRecord } from '@/domain/model';
@@ -103,4 +103,13 @@ export async function findLatestItemRecord(
     .orderBy(desc(recordItems.date), desc(recordItems.odometerMeters))
     .limit(1);
   return latest ? findRecord(executor, latest.recordId) : null;
+}
+
+/** The date of the oldest record of any vehicle. */
+export async function findFirstRecordDate(executor: Executor): Promise<CalendarDate | null> {
+  const [row] = await executor
+    .select({ date: min(serviceRecords.date) })
+    .from(serviceRecords)
+    .where(isNull(serviceRecords.deletedAt));
+  return row?.date ?? null;
 }

@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  findFirstRecordDate,
+  findRecord,
+  listRecentRecords,
+  type RecordView,
+} from '@/db/records/recordQueries';
+import type { CalendarDate } from '@/domain/model';
+
+import { useDatabaseQuery } from '../useDatabaseQuery';
+
+/** The result is null for an unknown or deleted record. */
+export function useRecord(recordId: string): UseQueryResult<RecordView | null> {
+  return useDatabaseQuery({
+    key: ['record', recordId],
+    read: (executor) => findRecord(executor, recordId),
+  });
+}
+
+export function useRecentRecords(vehicleId: string, limit: number): UseQueryResult<RecordView[]> {
+  return useDatabaseQuery({
+    key: ['recentRecords', vehicleId, limit],
+    read: (executor) => listRecentRecords(executor, vehicleId, limit),
+  });
+}
+
+export function useFirstRecordDate(): UseQueryResult<CalendarDate | null> {
+  return useDatabaseQuery({ key: ['firstRecordDate'], read: findFirstRecordDate });
+}
