@@ -28,6 +28,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "accounts",
+    "vehicles",
 ]
 
 MIDDLEWARE = [
@@ -104,7 +105,12 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, str | crontab]] = {}
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, str | crontab]] = {
+    "schedule-tombstone-erasure": {
+        "task": "vehicles.tasks.schedule_tombstone_erasure",
+        "schedule": crontab(hour=3, minute=30),
+    },
+}
 
 # E-mail
 
@@ -177,5 +183,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "core.errors.ErrorCode",
+        "RejectionCode": "vehicles.services.changes.RejectionCode",
+        "RowType": "vehicles.models.RowType",
+        "DistanceUnit": "vehicles.models.DistanceUnit",
+        "IntervalSource": "vehicles.models.IntervalSource",
+        "RecordCategory": "vehicles.models.RecordCategory",
     },
 }

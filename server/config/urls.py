@@ -1,9 +1,11 @@
 from django.urls import path
 
 from core.views import HealthView
+from vehicles.views import SyncView
 
 urlpatterns = [
     path("health", HealthView.as_view()),
+    path("sync", SyncView.as_view()),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"
