@@ -53,11 +53,11 @@ describe('getBarHeight', () => {
 
 describe('layoutBars', () => {
   it('centers a single bar and limits its width', () => {
-    expect(layoutBars(1, PLOT)).toEqual([{ x: 136, centerX: 150, width: 28 }]);
+    expect(layoutBars([{}], PLOT)).toEqual([{ x: 136, centerX: 150, width: 28 }]);
   });
 
   it('spaces bars evenly', () => {
-    expect(layoutBars(3, PLOT).map((bar) => bar.centerX)).toEqual([50, 150, 250]);
+    expect(layoutBars([{}, {}, {}], PLOT).map((bar) => bar.centerX)).toEqual([50, 150, 250]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { scaleLinear, scaleUtc } from 'd3-scale';
 import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
-import { minBy, range } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
 import type { CalendarDate } from '@/domain/model';
 
@@ -37,6 +37,9 @@ export interface LineGeometry {
   ticks: { date: CalendarDate; x: number; unit: TimeTickUnit }[];
 }
 
+/** One major unit, as the `minTickStep` of an axis of amounts. */
+export const AMOUNT_TICK_STEP = 100;
+
 const VALUE_TICK_COUNT = 3;
 const MAX_BAR_WIDTH = 28;
 const MIN_BAR_HEIGHT = 3;
@@ -59,12 +62,12 @@ export function getBarHeight(value: number, axis: ValueAxis, plot: PlotArea): nu
   return value === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, plot.bottom - getValueY(value, axis, plot));
 }
 
-export function layoutBars(barCount: number, plot: PlotArea): BarGeometry[] {
-  const step = (plot.right - plot.left) / barCount;
+export function layoutBars<Bar>(bars: Bar[], plot: PlotArea): (Bar & BarGeometry)[] {
+  const step = (plot.right - plot.left) / bars.length;
   const width = Math.min(MAX_BAR_WIDTH, step * (1 - BAR_GAP_RATIO));
-  return range(barCount).map((index) => {
+  return bars.map((bar, index) => {
     const centerX = plot.left + step * (index + 0.5);
-    return { x: centerX - width / 2, centerX, width };
+    return { ...bar, x: centerX - width / 2, centerX, width };
   });
 }
 

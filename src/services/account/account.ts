@@ -5,7 +5,7 @@ import { openDatabase } from '@/db/database';
 import { createAuthenticatedClient } from '../api/apiClient';
 import type { AppServices } from '../appServices';
 import { createAccessTokenSource } from '../auth/accessTokenSource';
-import type { Billing } from '../billing/billing';
+import { type EntitlementService, startEntitlementService } from '../billing/entitlementService';
 import type { AccountScope } from './accountScope';
 import { loadCurrencyStore } from './currencyStore';
 import { createQueryClient, refreshQueriesOnWrite } from './queryClient';
@@ -13,7 +13,7 @@ import { createQueryClient, refreshQueriesOnWrite } from './queryClient';
 /** Everything that belongs to the signed-in account and stops when it changes. */
 export interface Account extends AccountScope {
   queryClient: QueryClient;
-  billing: Billing;
+  entitlements: EntitlementService;
   close(): Promise<void>;
 }
 
@@ -33,7 +33,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   return {
     ...scope,
     queryClient,
-    billing: scope.services.createBilling(scope.api),
+    entitlements: startEntitlementService(scope, scope.services.createBilling(scope.api)),
     async close() {
       abortController.abort();
       queryClient.clear();

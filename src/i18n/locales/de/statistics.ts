@@ -1,3 +1,30 @@
 import type { Translation } from '../translation';
 
-export const statistics: Translation<'statistics'> = {};
+export const statistics: Translation<'statistics'> = {
+  title: 'Statistik',
+  allVehicles: 'Alle Fahrzeuge',
+  chooseVehicle: 'Fahrzeug wählen',
+  spendBy: { month: 'Ausgaben nach Monat', year: 'Ausgaben nach Jahr' },
+  distance: 'Strecke',
+  costPer: { mi: 'Kosten pro Meile', km: 'Kosten pro km' },
+  records: 'Einträge',
+  recordCount_one: '{{formattedCount}} Eintrag',
+  recordCount_other: '{{formattedCount}} Einträge',
+  noRecords: 'Keine Einträge',
+  repairs: 'Reparaturen und Teile',
+  otherSpend: 'Alles andere',
+  opensHistory: 'Öffnet diese Einträge im Verlauf',
+  byCategory: 'Nach Kategorie',
+  byVehicle: 'Nach Fahrzeug',
+  showAll: 'Alle {{total}} anzeigen',
+  showFewer: 'Weniger anzeigen',
+  empty: {
+    title: 'Noch keine Ausgaben',
+    message: 'Trage eine Wartung oder Reparatur ein, dann siehst du hier, wohin das Geld geht.',
+  },
+  emptyPeriod: {
+    title: 'Nichts in diesem Zeitraum',
+    message: 'Deine Einträge liegen in anderen Zeiträumen.',
+    action: 'Gesamte Zeit anzeigen',
+  },
+};

@@ -1,1 +1,43 @@
-export const paywall = {} as const;
+export const paywall = {
+  title: 'Odoledger PRO',
+  badge: 'PRO',
+  subscription: 'Subscription',
+  headline: { start: 'Know whether your car is ', accent: 'still worth repairing' },
+  freeFeatures: 'Your log, reminders, statistics, backup and export stay free.',
+  benefits: {
+    repairWorth: { title: 'Keep it or replace it', description: 'A verdict that shows its math' },
+    trends: { title: 'Cost trends', description: 'Spend and running cost over the years' },
+    recurring: { title: 'Recurring issues', description: 'What keeps coming back' },
+    expected: { title: 'The year ahead', description: 'Coming services, at your own prices' },
+    compare: { title: 'Compare vehicles', description: 'Two cars or a whole fleet' },
+  },
+  loadingOffer: 'Getting the price',
+  purchase: { month: 'Get PRO for {{price}} a month', year: 'Get PRO for {{price}} a year' },
+  renewal: {
+    month:
+      'Renews every month at {{price}} until you cancel in your app store. When PRO ends, you keep all your data.',
+    year: 'Renews every year at {{price}} until you cancel in your app store. When PRO ends, you keep all your data.',
+  },
+  restore: 'Restore purchase',
+  restoring: 'Looking for your purchase…',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  contactSupport: 'Contact Support',
+  whereToFind: 'Open a vehicle and tap Analytics.',
+  success: { purchased: 'PRO is active. Thank you!', restored: 'Your PRO purchase is restored.' },
+  problem: {
+    cancelled: 'The purchase was canceled. You have not been charged.',
+    refused: 'The purchase was declined. Check your payment method and try again.',
+    unavailable: 'PRO cannot be bought in this version of the app. Support can turn it on for you.',
+    unreachable: 'Billing cannot be reached. Check your connection and try again.',
+    slow: 'This is taking longer than usual. You can keep using the app in the meantime.',
+    nothingToRestore: 'No active PRO purchase was found for this account.',
+    unsaved: 'PRO could not be saved on this phone. Free up storage, then restore your purchase.',
+  },
+  status: {
+    inactive: 'Unlock Analytics and Compare',
+    active: 'Active',
+    activeUntil: 'Active until {{date}}',
+    unconfirmed: 'Active. Go online to confirm the renewal.',
+  },
+} as const;

@@ -1,1 +1,28 @@
-export const statistics = {} as const;
+export const statistics = {
+  title: 'Statistics',
+  allVehicles: 'All vehicles',
+  chooseVehicle: 'Choose a vehicle',
+  spendBy: { month: 'Spend by month', year: 'Spend by year' },
+  distance: 'Distance',
+  costPer: { mi: 'Cost per mile', km: 'Cost per km' },
+  records: 'Records',
+  recordCount_one: '{{formattedCount}} record',
+  recordCount_other: '{{formattedCount}} records',
+  noRecords: 'No records',
+  repairs: 'Repairs and parts',
+  otherSpend: 'Everything else',
+  opensHistory: 'Opens these records in History',
+  byCategory: 'By category',
+  byVehicle: 'By vehicle',
+  showAll: 'Show all {{total}}',
+  showFewer: 'Show fewer',
+  empty: {
+    title: 'No spend to show yet',
+    message: 'Log a service or a repair to see where the money goes.',
+  },
+  emptyPeriod: {
+    title: 'Nothing in this period',
+    message: 'Your records are from other dates.',
+    action: 'Show all time',
+  },
+} as const;

@@ -1,0 +1,189 @@
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+
+import { addDays } from '@/domain/calendarDate';
+import {
+  buildCostTrend,
+  getTrailingRange,
+  hasEnoughHistory,
+  listTrendWindows,
+  type CostTrendPoint,
+  type MeasuredRange,
+} from '@/domain/costTrend';
+import {
+  countUnforecastItems,
+  priceService,
+  projectServices,
+  type ExpectedService,
+  type ItemBill,
+} from '@/domain/expectedServices';
+import type { CalendarDate, ItemKey, Vehicle } from '@/domain/model';
+import { ALL_TIME, resolvePeriod } from '@/domain/period';
+import {
+  assessAgainstReplacement,
+  assessCostTrend,
+  type BilledDistance,
+  type RepairWorth,
+} from '@/domain/repairWorth';
+import {
+  accumulateSpend,
+  buildSpendSeries,
+  getLaterDate,
+  REPAIR_CATEGORIES,
+  sumSpendInRange,
+  type ClosedDateRange,
+  type CumulativeSpend,
+  type DatedSpend,
+  type SpendSeries,
+} from '@/domain/spendSeries';
+
+import type { Executor } from '../database';
+import { findVehicleHealthSummary, type VehicleHealthSummary } from '../health/healthQueries';
+import { listDistancesDriven } from '../odometer/odometerEntries';
+import { recordItems, serviceRecords } from '../schema';
+import type { Stored } from '../syncedRows';
+import { readRecurringIssues, type RecurringIssues } from './recurringIssues';
+import { findLargestBill, listSpendByDate } from './spendQueries';
+
+export interface Outlook {
+  repairWorth: RepairWorth;
+  expectedServices: ExpectedService[];
+  unforecastItemCount: number;
+}
+
+export interface Analytics {
+  vehicle: Stored<Vehicle>;
+  /** The current date, or the last day on which a sold vehicle was in use. */
+  endDate: CalendarDate;
+  cumulativeSpend: CumulativeSpend[];
+  spendSeries: SpendSeries;
+  costTrend: CostTrendPoint[];
+  recurringIssues: RecurringIssues;
+  /** Null for a sold vehicle. */
+  outlook: Outlook | null;
+}
+
+interface SpendLog {
+  vehicle: Vehicle;
+  dailySpend: DatedSpend[];
+  firstPaidDate: CalendarDate | undefined;
+  endDate: CalendarDate;
+}
+
+async function measureRanges(
+  executor: Executor,
+  vehicleId: string,
+  ranges: ClosedDateRange[],
+): Promise<MeasuredRange[]> {
+  const [driven] = await listDistancesDriven(executor, ranges, vehicleId);
+  return ranges.map((range, index) => ({ ...range, distance: driven?.distances[index] ?? 0 }));
+}
+
+async function readBilledDistance(
+  executor: Executor,
+  { vehicle, dailySpend }: SpendLog,
+  range: ClosedDateRange,
+): Promise<BilledDistance> {
+  const [measuredRange] = await measureRanges(executor, vehicle.id, [range]);
+  return {
+    spendMinor: sumSpendInRange(dailySpend, range).spendMinor,
+    distance: measuredRange?.distance ?? 0,
+    largestBill: await findLargestBill(executor, { vehicleId: vehicle.id, range }),
+  };
+}
+
+async function readRepairWorth(executor: Executor, log: SpendLog): Promise<RepairWorth> {
+  const { vehicle, dailySpend, firstPaidDate, endDate } = log;
+  const recentRange = getTrailingRange(endDate, 12);
+
+  if (vehicle.replacementMonthlyCostMinor) {
+    const filter = { vehicleId: vehicle.id, range: recentRange };
+    const repairs = {
+      spendMinor: sumSpendInRange(dailySpend, recentRange).repairSpendMinor,
+      largestBill: await findLargestBill(executor, filter, REPAIR_CATEGORIES),
+    };
+    return assessAgainstReplacement(repairs, vehicle.replacementMonthlyCostMinor);
+  }
+  if (firstPaidDate === undefined || !hasEnoughHistory(firstPaidDate, endDate)) {
+    return { basis: 'none', missingInput: 'history' };
+  }
+  const earlierRange = { startDate: firstPaidDate, endDate: addDays(recentRange.startDate, -1) };
+  return assessCostTrend(
+    await readBilledDistance(executor, log, recentRange),
+    await readBilledDistance(executor, log, earlierRange),
+  );
+}
+
+/** Finds the owner's latest bill for the item alone, or else the latest that included it. */
+async function findItemBill(
+  executor: Executor,
+  vehicleId: string,
+  itemKey: ItemKey,
+): Promise<ItemBill | null> {
+  const itemCount = sql<number>`json_array_length(${serviceRecords.itemKeys})`;
+  for (const itemCountCondition of [eq(itemCount, 1), gt(itemCount, 1)]) {
+    const [bill] = await executor
+      .select({ date: recordItems.date, totalMinor: serviceRecords.totalMinor, itemCount })
+      .from(recordItems)
+      .crossJoin(serviceRecords)
+      .where(
+        and(
+          eq(recordItems.vehicleId, vehicleId),
+          eq(recordItems.itemKey, itemKey),
+          eq(serviceRecords.id, recordItems.recordId),
+          eq(serviceRecords.isPaidByPreviousOwner, false),
+          gt(serviceRecords.totalMinor, 0),
+          itemCountCondition,
+        ),
+      )
+      .orderBy(desc(recordItems.date), desc(recordItems.odometerMeters))
+      .limit(1);
+    if (bill) return bill;
+  }
+  return null;
+}
+
+async function readOutlook(
+  executor: Executor,
+  { health, usage }: VehicleHealthSummary,
+  log: SpendLog,
+): Promise<Outlook> {
+  const expectedServices: ExpectedService[] = [];
+  for (const projection of projectServices(health.items, usage, log.endDate)) {
+    const bill = await findItemBill(executor, log.vehicle.id, projection.item.key);
+    expectedServices.push(priceService(projection, bill));
+  }
+  return {
+    repairWorth: await readRepairWorth(executor, log),
+    expectedServices,
+    unforecastItemCount: countUnforecastItems(health.items, usage, log.endDate),
+  };
+}
+
+/** Resolves to null for an unknown or deleted vehicle. */
+export async function readAnalytics(
+  executor: Executor,
+  vehicleId: string,
+  currentDate: CalendarDate,
+): Promise<Analytics | null> {
+  const summary = await findVehicleHealthSummary(executor, currentDate, vehicleId);
+  if (summary === null) return null;
+
+  const { vehicle } = summary;
+  const range = resolvePeriod(ALL_TIME, currentDate);
+  const dailySpend = await listSpendByDate(executor, { vehicleId, range }, 'day');
+  const firstPaidDate = dailySpend.find((day) => day.spendMinor > 0)?.date;
+  const lastUseDate = vehicle.soldDate ?? currentDate;
+  const endDate = getLaterDate(lastUseDate, dailySpend.at(-1)?.date ?? lastUseDate);
+  const windows = firstPaidDate === undefined ? [] : listTrendWindows(firstPaidDate, endDate);
+  const log = { vehicle, dailySpend, firstPaidDate, endDate };
+
+  return {
+    vehicle,
+    endDate,
+    cumulativeSpend: accumulateSpend(dailySpend),
+    spendSeries: buildSpendSeries(dailySpend, range, endDate),
+    costTrend: buildCostTrend(dailySpend, await measureRanges(executor, vehicleId, windows)),
+    recurringIssues: await readRecurringIssues(executor, { vehicleId, endDate }),
+    outlook: vehicle.soldDate === null ? await readOutlook(executor, summary, log) : null,
+  };
+}

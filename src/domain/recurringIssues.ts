@@ -1,0 +1,38 @@
+import type { ItemKey, RecordCategory } from './model';
+
+/** A category recurs from this many records within `CATEGORY_WINDOW_MONTH_COUNT`. */
+export const MIN_CATEGORY_RECORD_COUNT = 3;
+export const CATEGORY_WINDOW_MONTH_COUNT = 12;
+
+/** An item or part recurs from this many `repair` records within `REPAIR_WINDOW_MONTH_COUNT`. */
+export const MIN_REPAIR_RECORD_COUNT = 2;
+export const REPAIR_WINDOW_MONTH_COUNT = 36;
+
+export type IssueSubject =
+  | { kind: 'category'; category: RecordCategory }
+  /** `name` is set for a custom item only. */
+  | { kind: 'item'; key: ItemKey; name: string | null }
+  | { kind: 'part'; key: string; name: string };
+
+export interface RecurringIssue {
+  subject: IssueSubject;
+  recordCount: number;
+  /** The sum of the records' totals, so issues that share a record overlap. */
+  spendMinor: number;
+}
+
+export function isRoutine(subject: IssueSubject): boolean {
+  return (
+    subject.kind === 'category' &&
+    (subject.category === 'maintenance' || subject.category === 'inspection')
+  );
+}
+
+/** Routine work comes last; otherwise the most frequent, then the most expensive, comes first. */
+export function compareIssues(left: RecurringIssue, right: RecurringIssue): number {
+  return (
+    Number(isRoutine(left.subject)) - Number(isRoutine(right.subject)) ||
+    right.recordCount - left.recordCount ||
+    right.spendMinor - left.spendMinor
+  );
+}
