@@ -36,6 +36,9 @@ class SessionQuerySet(models.QuerySet["Session"]):
     def filter_active(self) -> "SessionQuerySet":
         return self.filter(last_used_at__gt=timezone.now() - SESSION_LIFETIME)
 
+    def filter_expired(self) -> "SessionQuerySet":
+        return self.filter(last_used_at__lte=timezone.now() - SESSION_LIFETIME)
+
 
 class Session(models.Model):
     """One signed-in device. Both of its tokens name this row, and deleting it revokes them."""
@@ -70,20 +73,16 @@ class OneTimeCode(models.Model):
 
 
 class RateLimitCounter(models.Model):
-    """The recent events of one kind for one address, which need not have an account."""
+    """The times of recent rate-limited events for one address, which need not have an account."""
 
-    email = models.EmailField()
-    limit_name = models.CharField(max_length=32)
-    event_times = ArrayField(models.DateTimeField(), default=list)
+    email = models.EmailField(primary_key=True)
+    code_request_times = ArrayField(models.DateTimeField(), default=list)
+    code_failure_times = ArrayField(models.DateTimeField(), default=list)
+    password_failure_times = ArrayField(models.DateTimeField(), default=list)
     updated_at = models.DateTimeField(auto_now=True)
 
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["email", "limit_name"], name="unique_rate_limit")
-        ]
-
     def __str__(self) -> str:
-        return f"Rate limit counter {self.pk}"
+        return f"Rate limit counter updated at {self.updated_at}"
 
 
 class Entitlement(models.Model):

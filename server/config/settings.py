@@ -28,6 +28,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "accounts",
+    "photos",
     "vehicles",
 ]
 
@@ -105,7 +106,15 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, str | crontab]] = {
+CELERY_BEAT_SCHEDULE = {
+    "delete-expired-credentials": {
+        "task": "accounts.tasks.delete_expired_credentials",
+        "schedule": crontab(minute=0),
+    },
+    "delete-photo-files": {
+        "task": "photos.tasks.delete_photo_files",
+        "schedule": crontab(minute="*/15"),
+    },
     "schedule-tombstone-erasure": {
         "task": "vehicles.tasks.schedule_tombstone_erasure",
         "schedule": crontab(hour=3, minute=30),
@@ -170,7 +179,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.negotiation.FirstRendererNegotiation",
     "DEFAULT_METADATA_CLASS": None,
-    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_SCHEMA_CLASS": "core.schema.DeleteBodySchema",
     "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
 }
 
@@ -178,11 +187,13 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Odoledger API",
     "DESCRIPTION": "Accounts, backup and photo storage for the Odoledger app.",
     "VERSION": "1.0.0",
+    "OAS_VERSION": "3.1.0",
+    "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
-        "ErrorCode": "core.errors.ErrorCode",
+        "ErrorCode": "core.errors.ERROR_CODE_VALUES",
         "RejectionCode": "vehicles.services.changes.RejectionCode",
         "RowType": "vehicles.models.RowType",
         "DistanceUnit": "vehicles.models.DistanceUnit",

@@ -1,4 +1,4 @@
-from django.urls import path
+from django.urls import include, path
 
 from core.views import HealthView
 from vehicles.views import SyncView
@@ -6,6 +6,8 @@ from vehicles.views import SyncView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("sync", SyncView.as_view()),
+    path("", include("accounts.urls")),
+    path("", include("photos.urls")),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"

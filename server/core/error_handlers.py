@@ -16,6 +16,7 @@ logger = logging.getLogger(__name__)
 
 DATABASE_ERRORS = (db.OperationalError, db.InterfaceError)
 REDIS_ERRORS = (redis.RedisError, kombu.exceptions.OperationalError)
+OUTAGE_ERRORS = DATABASE_ERRORS + REDIS_ERRORS
 
 CODE_BY_FRAMEWORK_EXCEPTION: dict[type[Exception], ErrorCode] = {
     exceptions.AuthenticationFailed: ErrorCode.INVALID_TOKEN,
@@ -49,7 +50,7 @@ def convert_exception(exception: Exception) -> ApiError | None:
     if isinstance(exception, exceptions.ValidationError):
         fields = flatten_field_errors(exception.detail)
         return ApiError(ErrorCode.VALIDATION_FAILED, "The request is invalid.", fields=fields)
-    if isinstance(exception, DATABASE_ERRORS + REDIS_ERRORS):
+    if isinstance(exception, OUTAGE_ERRORS):
         service_name = "PostgreSQL" if isinstance(exception, DATABASE_ERRORS) else "Redis"
         logger.error("%s is unavailable: %s", service_name, exception)
         return ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"{service_name} is unavailable.")

@@ -43,6 +43,8 @@ class ErrorCode(StrEnum):
         return STATUS_BY_CODE.get(self, HTTPStatus.BAD_REQUEST)
 
 
+ERROR_CODE_VALUES = [code.value for code in ErrorCode]
+
 # 401 always concerns a token, because clients answer it with a refresh or a sign-out.
 STATUS_BY_CODE = {
     ErrorCode.NOT_AUTHENTICATED: HTTPStatus.UNAUTHORIZED,

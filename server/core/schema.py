@@ -1,5 +1,7 @@
 from collections import defaultdict
+from typing import Any
 
+from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import OpenApiResponse
 
 from core.errors import ErrorCode
@@ -31,3 +33,15 @@ def describe_errors(
         status: OpenApiResponse(ErrorSerializer, description=", ".join(status_codes))
         for status, status_codes in sorted(codes_by_status.items())
     }
+
+
+class DeleteBodySchema(AutoSchema):
+    """Documents a view's `delete_serializer_class`, as `AutoSchema` omits the body of a DELETE."""
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
+        operation = super().get_operation(*args, **kwargs)
+        serializer = getattr(self.view, "delete_serializer_class", None)
+        if operation and self.method == "DELETE" and serializer:
+            schema = self.resolve_serializer(serializer, "request").ref
+            operation["requestBody"] = {"content": {"application/json": {"schema": schema}}}
+        return operation

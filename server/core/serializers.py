@@ -5,18 +5,18 @@ from rest_framework import serializers
 from rest_framework.fields import Field
 from rest_framework.request import Request
 
-from core.errors import ErrorCode
+from core.errors import ERROR_CODE_VALUES
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Exposes snake_case fields under camelCase names, in data, errors and the OpenAPI schema.
-
-    Fields are renamed once per serializer, which is much cheaper than converting every key of a
-    large payload. `validated_data` keeps the snake_case names. For a model serializer, list this
-    class before `ModelSerializer`.
-    """
+    # A class docstring would become the OpenAPI description of every subclass that has none.
 
     def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
+        """Exposes snake_case fields under camelCase names, in data, errors and the schema.
+
+        Renaming fields once is much cheaper than converting every key of a large payload.
+        `validated_data` keeps the snake_case names. A model serializer lists this class first.
+        """
         renamed_fields = {}
         for name, field in super().get_fields().items():
             public_name = camelize(name, uppercase_first_letter=False)
@@ -41,7 +41,7 @@ class ErrorSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, Field[Any, Any, Any, Any]]:
         # Declared here because `fields` is also an attribute of `Serializer`.
         return {
-            "code": serializers.ChoiceField([code.value for code in ErrorCode]),
+            "code": serializers.ChoiceField(ERROR_CODE_VALUES),
             "message": serializers.CharField(help_text="Technical English, not for display."),
             "fields": serializers.DictField(
                 child=serializers.ListField(child=serializers.CharField()),

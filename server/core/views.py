@@ -10,8 +10,6 @@ from core.serializers import HealthSerializer
 
 
 class PublicAPIView(APIView):
-    """Base class of the routes that take no access token."""
-
     authentication_classes = []
     permission_classes = []
 

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
@@ -82,6 +82,16 @@ def refresh_session(*, refresh_token: str) -> TokenPair:
 def sign_out(*, refresh_token: str) -> None:
     token = decode_token(RefreshToken, refresh_token)
     revoke_sessions(sessions=Session.objects.filter(id=token[SESSION_ID_CLAIM]))
+
+
+def list_sessions(*, current_session: Session) -> QuerySet[Session]:
+    """Returns the account's active sessions, each annotated with `is_current`."""
+    return (
+        Session.objects.filter_active()
+        .filter(user_id=current_session.user_id)
+        .annotate(is_current=Q(id=current_session.id))
+        .order_by("-is_current", "-last_used_at")
+    )
 
 
 def revoke_session(*, user: User, session_id: UUID) -> None:
