@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const MESSAGE_SEPARATOR = '-'.repeat(79);
-const CODE_PATTERN = /^Subject: .*\b(\d{6})\b|^\s*(\d{6})\s*$/m;
+const CODE_PATTERN = /^Subject: (\d{6}) /m;
 
 /** The codes that Django's file-based e-mail backend has written for `email`, oldest first. */
 export function listMailedCodes(directory: string, email: string): string[] {
@@ -10,5 +10,5 @@ export function listMailedCodes(directory: string, email: string): string[] {
     .map((entry) => path.join(directory, entry.name))
     .flatMap((filePath) => readFileSync(filePath, 'utf8').split(MESSAGE_SEPARATOR))
     .filter((message) => message.split(/\r?\n/).includes(`To: ${email.toLowerCase()}`))
-    .flatMap((message) => CODE_PATTERN.exec(message)?.slice(1).find(Boolean) ?? []);
+    .flatMap((message) => CODE_PATTERN.exec(message)?.[1] ?? []);
 }

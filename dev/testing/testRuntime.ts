@@ -1,24 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Account } from '@/services/account/account';
 import type { Runtime } from '@/services/runtime';
 
+import type { TestServices } from './testServices';
+
 export const TEST_EMAIL = 'owner@example.com';
 
+/** Signs in with a new session of the stand-in. `runtime` must run on `createTestServices`. */
 export async function signInTestUser(runtime: Runtime, email = TEST_EMAIL): Promise<Account> {
-  await runtime.session.signIn({
-    accessToken: 'access',
-    refreshToken: 'refresh',
-    user: {
-      id: randomUUID(),
-      email,
-      displayName: '',
-      phoneNumber: '',
-      homeRegion: '',
-      hasPassword: false,
-      createdAt: runtime.services.clock.getNow().toISOString(),
-    },
-  });
+  const { server, deviceName } = runtime.services as TestServices;
+  await runtime.session.signIn(server.accounts.createSession(email, { deviceName }));
   return getOpenAccount(runtime);
 }
 

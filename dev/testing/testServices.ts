@@ -9,6 +9,8 @@ import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle'
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
 import { createFakeTokenStore, createMemoryKeyValueStore } from '../fakes/memoryStores';
 import { createMemorySqliteFiles, type MemorySqliteFiles } from '../fakes/nodeSqlite';
+import { createInProcessApiConfig } from '../standIn/inProcessApiConfig';
+import { createStandIn, type StandIn } from '../standIn/standIn';
 import { TEST_DATE } from './builders';
 
 export const US_REGION: Region = {
@@ -33,25 +35,26 @@ export interface TestServices extends AppServices {
   clock: FakeClock;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
+  /** Pass another phone's `server` as an override to share it. */
+  server: StandIn;
   sqliteFiles: MemorySqliteFiles;
 }
 
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
-  const clock = createFakeClock(new Date(`${TEST_DATE}T12:00:00`));
+  const clock = overrides.clock ?? createFakeClock(new Date(`${TEST_DATE}T12:00:00`));
   const billing = createFakeBilling({}, clock.getNow);
+  const network = overrides.network ?? createFakeNetwork();
+  const server = overrides.server ?? createStandIn({ getNow: clock.getNow });
   return {
-    apiConfig: {
-      baseURL: 'http://localhost',
-      adapter: 'fetch',
-      env: { fetch: () => Promise.reject(new TypeError('Failed to fetch')) },
-    },
+    apiConfig: createInProcessApiConfig(server, network),
     billing,
     clock,
     deviceName: 'Test phone',
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createFakeLifecycle(),
-    network: createFakeNetwork(),
+    network,
     region: US_REGION,
+    server,
     sqliteFiles: createMemorySqliteFiles(),
     tokenStore: createFakeTokenStore(createMemoryKeyValueStore()),
     createBilling: () => billing,

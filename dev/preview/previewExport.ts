@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+import { createExpoCommand, runCommand } from '../tools/commands';
+import { type HttpServer, startHttpServer } from '../tools/httpServer';
+import { DEV_DIRECTORY } from '../tools/paths';
+
+const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, '.data/preview');
+const INDEX_PATH = path.join(EXPORT_DIRECTORY, 'index.html');
+
+/** Makes a production export of the browser preview. `REUSE_EXPORT=1` keeps the last one. */
+export async function exportPreview(): Promise<void> {
+  if (process.env.REUSE_EXPORT === '1' && existsSync(INDEX_PATH)) return;
+  const expoArguments = ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, 'dev'];
+  await runCommand(createExpoCommand(expoArguments), ['ignore', 'ignore', 'inherit']);
+}
+
+export function startPreviewServer(): Promise<HttpServer> {
+  return startHttpServer(
+    new Hono().use(serveStatic({ root: EXPORT_DIRECTORY }), serveStatic({ path: INDEX_PATH })),
+  );
+}

@@ -1,0 +1,3 @@
+import { defineScene } from '../support/scene';
+
+defineScene('garage', { dataset: 'sample' });
