@@ -9,7 +9,7 @@ export const MIN_REPAIR_RECORD_COUNT = 2;
 export const REPAIR_WINDOW_MONTH_COUNT = 36;
 
 export type IssueSubject =
-  | { kind: 'category'; category: RecordCategory }
+  | { kind: 'category'; key: RecordCategory }
   /** `name` is set for a custom item only. */
   | { kind: 'item'; key: ItemKey; name: string | null }
   | { kind: 'part'; key: string; name: string };
@@ -23,8 +23,7 @@ export interface RecurringIssue {
 
 export function isRoutine(subject: IssueSubject): boolean {
   return (
-    subject.kind === 'category' &&
-    (subject.category === 'maintenance' || subject.category === 'inspection')
+    subject.kind === 'category' && (subject.key === 'maintenance' || subject.key === 'inspection')
   );
 }
 

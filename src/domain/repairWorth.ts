@@ -55,7 +55,7 @@ export type RepairWorth = ReplacementAssessment | TrendAssessment | MissingAsses
 
 export const PAYMENTS_PER_YEAR = 12;
 export const WATCH_RATIO = 0.5;
-export const REPLACE_RATIO = 1;
+const REPLACE_RATIO = 1;
 export const RISING_RATIO = 1.5;
 
 function getReplacementVerdict(ratio: number): ReplacementVerdict {
@@ -65,6 +65,15 @@ function getReplacementVerdict(ratio: number): ReplacementVerdict {
 
 function getTrendVerdict(ratio: number): TrendVerdict {
   return ratio >= RISING_RATIO ? 'rising' : 'steady';
+}
+
+/** Rounds the ratio to a whole percent, but never across a threshold of its verdict. */
+export function roundRatio({ ratio, verdict }: ReplacementAssessment | TrendAssessment): number {
+  const percent = Math.round(ratio * 100);
+  if (verdict === 'keep') return Math.min(percent, WATCH_RATIO * 100 - 1) / 100;
+  if (verdict === 'steady') return Math.min(percent, RISING_RATIO * 100 - 1) / 100;
+  if (verdict === 'replace') return Math.max(percent, REPLACE_RATIO * 100 + 1) / 100;
+  return percent / 100;
 }
 
 function findDecisiveBill(

@@ -29,24 +29,24 @@ export interface RecurringIssues {
   repairs: RecurringIssue[];
 }
 
-export function getCategoryFilter({ vehicleId, endDate }: IssueScope): SpendFilter {
-  return { vehicleId, range: getTrailingRange(endDate, CATEGORY_WINDOW_MONTH_COUNT) };
+export function getIssueFilter(scope: IssueScope, kind: IssueSubject['kind']): SpendFilter {
+  const monthCount = kind === 'category' ? CATEGORY_WINDOW_MONTH_COUNT : REPAIR_WINDOW_MONTH_COUNT;
+  return { vehicleId: scope.vehicleId, range: getTrailingRange(scope.endDate, monthCount) };
 }
 
-function matchRepairs({ vehicleId, endDate }: IssueScope): SQL | undefined {
-  const range = getTrailingRange(endDate, REPAIR_WINDOW_MONTH_COUNT);
-  return and(matchOwnRecords({ vehicleId, range }), eq(serviceRecords.category, 'repair'));
+function matchRepairs(scope: IssueScope, kind: 'item' | 'part'): SQL | undefined {
+  return and(matchOwnRecords(getIssueFilter(scope, kind)), eq(serviceRecords.category, 'repair'));
 }
 
 async function listRecurringCategories(
   executor: Executor,
   scope: IssueScope,
 ): Promise<RecurringIssue[]> {
-  const rows = await listSpendByCategory(executor, getCategoryFilter(scope));
+  const rows = await listSpendByCategory(executor, getIssueFilter(scope, 'category'));
   return rows
     .filter((row) => row.recordCount >= MIN_CATEGORY_RECORD_COUNT)
     .map(({ category, recordCount, spendMinor }) => ({
-      subject: { kind: 'category', category },
+      subject: { kind: 'category', key: category },
       recordCount,
       spendMinor,
     }));
@@ -69,7 +69,7 @@ async function listRecurringItems(
     .crossJoin(healthItems)
     .where(
       and(
-        matchRepairs(scope),
+        matchRepairs(scope, 'item'),
         eq(recordItems.recordId, serviceRecords.id),
         eq(healthItems.vehicleId, vehicles.id),
         eq(healthItems.key, recordItems.itemKey),
@@ -98,7 +98,7 @@ async function listRecurringParts(
     .from(vehicles)
     .crossJoin(serviceRecords)
     .crossJoin(recordParts)
-    .where(and(matchRepairs(scope), eq(recordParts.recordId, serviceRecords.id)))
+    .where(and(matchRepairs(scope, 'part'), eq(recordParts.recordId, serviceRecords.id)))
     .groupBy(serviceRecords.id, recordParts.normalizedName)
     .as('repair_parts');
   const rows = await executor
@@ -132,8 +132,8 @@ export async function readRecurringIssues(
 
 function matchIssue(executor: Executor, scope: IssueScope, subject: IssueSubject): SQL | undefined {
   if (subject.kind === 'category') {
-    const isInCategory = eq(serviceRecords.category, subject.category);
-    return and(matchOwnRecords(getCategoryFilter(scope)), isInCategory);
+    const isInCategory = eq(serviceRecords.category, subject.key);
+    return and(matchOwnRecords(getIssueFilter(scope, 'category')), isInCategory);
   }
   const [table, keyColumn] =
     subject.kind === 'item'
@@ -143,7 +143,7 @@ function matchIssue(executor: Executor, scope: IssueScope, subject: IssueSubject
     .select({ recordId: table.recordId })
     .from(table)
     .where(and(eq(table.recordId, serviceRecords.id), eq(keyColumn, subject.key)));
-  return and(matchRepairs(scope), exists(lookupRows));
+  return and(matchRepairs(scope, subject.kind), exists(lookupRows));
 }
 
 /** Lists the newest of the records that make `subject` a recurring issue. */

@@ -5,6 +5,7 @@ export const statistics: Translation<'statistics'> = {
   allVehicles: 'Alle Fahrzeuge',
   chooseVehicle: 'Fahrzeug wählen',
   spendBy: { month: 'Ausgaben nach Monat', year: 'Ausgaben nach Jahr' },
+  totalSpend: 'Ausgaben gesamt',
   distance: 'Strecke',
   costPer: { mi: 'Kosten pro Meile', km: 'Kosten pro km' },
   records: 'Einträge',

@@ -3,6 +3,7 @@ export const statistics = {
   allVehicles: 'All vehicles',
   chooseVehicle: 'Choose a vehicle',
   spendBy: { month: 'Spend by month', year: 'Spend by year' },
+  totalSpend: 'Total spend',
   distance: 'Distance',
   costPer: { mi: 'Cost per mile', km: 'Cost per km' },
   records: 'Records',

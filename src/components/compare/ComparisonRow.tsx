@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { STATUS_TONES } from '@/components/health/healthAppearance';
+import { Badge, ListItem, ProgressBar, Text } from '@/components/ui';
+import type { ComparedVehicle } from '@/db/analytics/comparison';
+import { COMPARISON_FIGURES, type RankedEntry } from '@/domain/comparison';
+import type { DistanceUnit } from '@/domain/model';
+import { useFigureText } from '@/hooks/analytics/useFigureText';
+import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme';
+
+import { columnStyles } from './columnStyles';
+
+interface ComparisonRowProps {
+  ranked: RankedEntry<ComparedVehicle>;
+  unit: DistanceUnit;
+}
+
+const MAX_SCORE = 100;
+/** A longer amount, such as IDR 25,000,000, is set in smaller type to fit its column. */
+const MAX_REGULAR_VALUE_LENGTH = 10;
+
+export function ComparisonRow({ ranked, unit }: ComparisonRowProps): ReactElement {
+  const { vehicle, distance, health, figures } = ranked.entry;
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { describeKnownCount } = useHealthPhrases();
+  const { getLabel, formatValue } = useFigureText(unit);
+  const isSold = vehicle.soldDate !== null;
+  const distanceText = formatDistance(distance, unit);
+
+  function getScoreCaption(): string | null {
+    if (isSold) return t('analytics.compare.sold');
+    return health.score === null ? t('health.score.notEnoughData') : describeKnownCount(health);
+  }
+
+  const cells = COMPARISON_FIGURES.map((figure) => ({
+    figure,
+    text: formatValue(figure, figures[figure]),
+    caption: figure === 'score' ? getScoreCaption() : null,
+    bestLabel: ranked.ranks[figure].isBest ? t('analytics.compare.best') : null,
+  }));
+  const hasLongValue = cells.some(({ text }) => text.length > MAX_REGULAR_VALUE_LENGTH);
+  const cellDescriptions = cells.map(({ figure, text, caption, bestLabel }) =>
+    [getLabel(figure), text, caption, bestLabel].filter(Boolean).join(' '),
+  );
+
+  return (
+    <ListItem
+      aria-label={[vehicle.name, distanceText, ...cellDescriptions].join(', ')}
+      onPress={() => router.push(`/vehicles/${vehicle.id}`)}
+    >
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <Text weight="medium" numberOfLines={2} style={styles.name}>
+            {vehicle.name}
+          </Text>
+          <Text variant="caption" tone="subtle">
+            {distanceText}
+          </Text>
+        </View>
+        <View style={columnStyles.row}>
+          {cells.map(({ figure, text, caption, bestLabel }) => (
+            <View key={figure} style={[columnStyles[figure], styles.cell]}>
+              <Text
+                adjustsFontSizeToFit
+                numberOfLines={1}
+                variant={hasLongValue ? 'caption' : 'bodyStrong'}
+                weight="semibold"
+                tone={bestLabel ? 'primary' : 'default'}
+              >
+                {text}
+              </Text>
+              {figure === 'score' ? (
+                <ProgressBar
+                  value={(figures.score ?? 0) / MAX_SCORE}
+                  tone={STATUS_TONES[health.scoreTone]}
+                />
+              ) : (
+                <ProgressBar value={ranked.ranks[figure].fraction} />
+              )}
+              {bestLabel && (
+                <Badge variant="plain" tone="primary" icon="trophy" label={bestLabel} />
+              )}
+              {caption && (
+                <Text variant="caption" tone="subtle" maxFontSizeMultiplier={1.3}>
+                  {caption}
+                </Text>
+              )}
+            </View>
+          ))}
+        </View>
+      </View>
+    </ListItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.xs, paddingVertical: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
+  cell: { gap: spacing.xs },
+});

@@ -1,0 +1,149 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PeriodPicker } from '@/components/period/PeriodPicker';
+import { Card, EmptyState, Section, Stat, StatRow } from '@/components/ui';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Statistics } from '@/db/analytics/statistics';
+import type { RecordCategory } from '@/domain/model';
+import { ALL_TIME, type Period } from '@/domain/period';
+import { sumSpend } from '@/domain/spendSeries';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme';
+
+import { openHistory } from './historyNavigation';
+import { ShareRow } from './ShareRow';
+import { SpendChart } from './SpendChart';
+import { TruncatedList } from './TruncatedList';
+
+interface StatisticsContentProps {
+  statistics: Statistics;
+  period: Period;
+  onPeriodChange: (period: Period) => void;
+}
+
+const CATEGORY_SERIES_INDEXES = {
+  repair: 0,
+  maintenance: 1,
+  part_replacement: 2,
+  inspection: 3,
+  other: 4,
+} as const satisfies Record<RecordCategory, number>;
+
+export function StatisticsContent(props: StatisticsContentProps): ReactElement {
+  const { statistics, period, onPeriodChange } = props;
+  const { request, total, series, categories, vehicles } = statistics;
+  const { vehicleId, range, unit } = request;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+
+  if (!statistics.hasRecordsInAnyPeriod) {
+    return (
+      <EmptyState
+        icon="bar-chart-outline"
+        title={t('statistics.empty.title')}
+        message={t('statistics.empty.message')}
+        action={{
+          label: t('record.add'),
+          icon: 'add',
+          onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
+        }}
+      />
+    );
+  }
+
+  const garageSpendMinor = sumSpend(vehicles).spendMinor;
+  const isInScope = (id: string): boolean => vehicleId === undefined || id === vehicleId;
+  return (
+    <>
+      <PeriodPicker value={period} onChange={onPeriodChange} />
+      <Card>
+        <Stat
+          size="lead"
+          label={t('statistics.totalSpend')}
+          value={formatter.formatMoney(total.spendMinor)}
+        />
+        <StatRow>
+          <Stat
+            label={t('statistics.distance')}
+            value={formatter.formatDistance(statistics.distance, unit)}
+          />
+          <Stat
+            label={t(`statistics.costPer.${unit}`)}
+            value={formatter.formatRate(statistics.rateMinor)}
+          />
+          <Stat
+            label={t('statistics.records')}
+            value={formatter.formatInteger(total.recordCount)}
+          />
+        </StatRow>
+      </Card>
+      {total.recordCount === 0 ? (
+        <EmptyState
+          isCompact
+          icon="calendar-outline"
+          title={t('statistics.emptyPeriod.title')}
+          message={t('statistics.emptyPeriod.message')}
+          action={{
+            label: t('statistics.emptyPeriod.action'),
+            onPress: () => onPeriodChange(ALL_TIME),
+          }}
+        />
+      ) : (
+        <>
+          <Section title={t(`statistics.spendBy.${series.unit}`)}>
+            <Card>
+              <SpendChart key={JSON.stringify(request)} series={series} vehicleId={vehicleId} />
+            </Card>
+          </Section>
+          <ShareSection title={t('statistics.byCategory')}>
+            {categories.map(({ category, spendMinor }) => (
+              <ShareRow
+                key={category}
+                label={t(`record.category.${category}`)}
+                spendMinor={spendMinor}
+                totalMinor={total.spendMinor}
+                color={colors.series[CATEGORY_SERIES_INDEXES[category]]}
+                onPress={() => openHistory({ vehicleId, range, category })}
+              />
+            ))}
+          </ShareSection>
+          <ShareSection
+            title={t('statistics.byVehicle')}
+            detail={formatter.formatMoney(garageSpendMinor)}
+          >
+            <TruncatedList
+              items={vehicles}
+              renderItem={(vehicle) => (
+                <ShareRow
+                  key={vehicle.vehicleId}
+                  label={vehicle.name}
+                  spendMinor={vehicle.spendMinor}
+                  totalMinor={garageSpendMinor}
+                  color={isInScope(vehicle.vehicleId) ? colors.series[0] : colors.textSubtle}
+                  onPress={() => openHistory({ vehicleId: vehicle.vehicleId, range })}
+                />
+              )}
+            />
+          </ShareSection>
+        </>
+      )}
+    </>
+  );
+}
+
+function ShareSection(props: { title: string; detail?: string; children: ReactNode }) {
+  const { children, ...labelProps } = props;
+  return (
+    <Section {...labelProps}>
+      <Card style={styles.shares}>{children}</Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  shares: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatisticsContent } from '@/components/statistics/StatisticsContent';
+import { OptionSheet, QueryBoundary, Screen } from '@/components/ui';
+import type { Vehicle } from '@/domain/model';
+import { LAST_12_MONTHS } from '@/domain/period';
+import { useStatistics } from '@/hooks/analytics/useAnalyticsQueries';
+import { useSetting } from '@/hooks/useSetting';
+import { useVehicles } from '@/hooks/vehicles/useVehicles';
+
+import { NotFoundPage } from './NotFoundPage';
+
+/** Serves one vehicle, or all of them on the route without a `vehicleId`. */
+export function StatisticsPage(): ReactElement {
+  const { t } = useTranslation();
+  const query = useVehicles();
+  if (query.data) return <StatisticsScreen vehicles={query.data} />;
+  return (
+    <Screen title={t('statistics.title')}>
+      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ vehicleId?: string }>();
+  // State rather than navigation, so that the period stays when the vehicle changes.
+  const [vehicleId, setVehicleId] = useState(params.vehicleId ?? null);
+  const [period, setPeriod] = useState(LAST_12_MONTHS);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [garageUnit] = useSetting('distanceUnit');
+  const vehicle = vehicles.find(({ id }) => id === vehicleId);
+  const query = useStatistics(vehicle?.id, period, vehicle?.unit ?? garageUnit);
+  if (vehicleId !== null && vehicle === undefined) return <NotFoundPage />;
+
+  return (
+    <Screen
+      title={t('statistics.title')}
+      subtitle={vehicle?.name ?? t('statistics.allVehicles')}
+      onTitlePress={vehicles.length > 1 ? () => setIsSheetVisible(true) : undefined}
+      titleHint={t('statistics.chooseVehicle')}
+    >
+      <QueryBoundary query={query}>
+        {(statistics) => (
+          <StatisticsContent statistics={statistics} period={period} onPeriodChange={setPeriod} />
+        )}
+      </QueryBoundary>
+      <OptionSheet<string | null>
+        isVisible={isSheetVisible}
+        title={t('statistics.chooseVehicle')}
+        options={[
+          { value: null, label: t('statistics.allVehicles') },
+          ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        value={vehicleId}
+        onSelect={setVehicleId}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
+}
