@@ -7,6 +7,7 @@ import { createFakeBilling, type FakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
 import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
+import { FakeWebSocket } from '../fakes/fakeWebSocket';
 import { createFakeTokenStore, createMemoryKeyValueStore } from '../fakes/memoryStores';
 import { createMemorySqliteFiles, type MemorySqliteFiles } from '../fakes/nodeSqlite';
 import { createInProcessApiConfig } from '../standIn/inProcessApiConfig';
@@ -50,6 +51,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     billing,
     clock,
     deviceName: 'Test phone',
+    isSyncSupported: false,
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createFakeLifecycle(),
     network,
@@ -57,6 +59,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     server,
     sqliteFiles: createMemorySqliteFiles(),
     tokenStore: createFakeTokenStore(createMemoryKeyValueStore()),
+    webSocketClass: FakeWebSocket,
     createBilling: () => billing,
     createUuid: randomUUID,
     ...overrides,

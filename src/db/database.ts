@@ -27,7 +27,13 @@ export interface Transaction extends Executor {
 /** Operations run one at a time, so calling `read` or `write` inside an operation deadlocks. */
 export interface Database {
   read<Result>(operation: (executor: Executor) => Promise<Result>): Promise<Result>;
-  write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** With `deferredTopics`, the changed topics are added to it for a later `publish`. */
+  write<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+    deferredTopics?: Set<ChangeTopic>,
+  ): Promise<Result>;
+  /** Reports `topics` to the subscribers. */
+  publish(topics: ReadonlySet<ChangeTopic>): void;
   /** Returns the function that unsubscribes. */
   subscribe(listener: ChangeListener): () => void;
   /** Closes the file after the operations that are already queued. */
@@ -54,10 +60,16 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   const listeners = new Set<ChangeListener>();
   const executor = createExecutor(connection);
 
+  function publish(topics: ReadonlySet<ChangeTopic>): void {
+    if (topics.size > 0) {
+      listeners.forEach((listener) => listener(topics));
+    }
+  }
+
   return {
     read: (operation) => mutex.runExclusive(() => operation(executor)),
 
-    async write(operation) {
+    async write(operation, deferredTopics) {
       const topics = new Set<ChangeTopic>();
       const result = await mutex.runExclusive(() => {
         const transaction = Object.assign(createExecutor(connection), {
@@ -67,11 +79,15 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
         });
         return runInTransaction(connection, () => operation(transaction));
       });
-      if (topics.size > 0) {
-        listeners.forEach((listener) => listener(topics));
+      if (deferredTopics) {
+        topics.forEach((topic) => deferredTopics.add(topic));
+      } else {
+        publish(topics);
       }
       return result;
     },
+
+    publish,
 
     subscribe(listener) {
       listeners.add(listener);

@@ -8,6 +8,7 @@ import type { Lifecycle } from './lifecycle/lifecycle';
 import type { Region } from './locale/region';
 import type { Network } from './network/network';
 import type { KeyValueStore } from './storage/keyValueStore';
+import type { WebSocketClass } from './sync/syncSocket';
 
 /** The app's boundaries with the device and the server. An entry point builds them. */
 export interface AppServices {
@@ -15,12 +16,15 @@ export interface AppServices {
   clock: Clock;
   /** Identifies this phone in the account's list of sessions. */
   deviceName: string;
+  /** False for a server without `/sync`, which keeps backup paused. */
+  isSyncSupported: boolean;
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
   network: Network;
   region: Region;
   sqliteFiles: SqliteFiles;
   tokenStore: TokenStore;
+  webSocketClass: WebSocketClass;
   createBilling: (api: ApiClient) => Billing;
   createUuid: () => string;
 }

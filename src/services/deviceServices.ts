@@ -10,6 +10,7 @@ import { deviceClock } from './clock/deviceClock';
 import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { getDeviceRegion } from './locale/deviceRegion';
 import { deviceNetwork } from './network/deviceNetwork';
+import { deviceWebSocketClass } from './sync/deviceWebSocket';
 
 export function createDeviceServices(
   apiUrl: string,
@@ -19,12 +20,14 @@ export function createDeviceServices(
     apiConfig: { baseURL: apiUrl },
     clock: deviceClock,
     deviceName: modelName ?? '',
+    isSyncSupported: true,
     keyValueStore: AsyncStorage,
     lifecycle: deviceLifecycle,
     network: deviceNetwork,
     region: getDeviceRegion(),
     sqliteFiles: deviceSqliteFiles,
     tokenStore: deviceTokenStore,
+    webSocketClass: deviceWebSocketClass,
     createBilling,
     createUuid: randomUUID,
   };

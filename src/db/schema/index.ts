@@ -4,4 +4,5 @@ export * from './outbox';
 export * from './photos';
 export * from './preferences';
 export * from './records';
+export * from './sync';
 export * from './vehicles';

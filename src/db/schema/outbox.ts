@@ -1,7 +1,13 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export type SyncedRowType =
-  'vehicle' | 'serviceRecord' | 'healthItem' | 'odometerReading' | 'photo' | 'preferences';
+  | 'vehicle'
+  | 'serviceRecord'
+  | 'healthItem'
+  | 'odometerReading'
+  | 'photo'
+  | 'preferences'
+  | 'conflict';
 
 /** Saves that the server has not acknowledged, in `sequenceNumber` order. Entries are immutable. */
 export const outbox = sqliteTable(

@@ -6,6 +6,7 @@ import { createAuthenticatedClient } from '../api/apiClient';
 import type { AppServices } from '../appServices';
 import { createAccessTokenSource } from '../auth/accessTokenSource';
 import { type EntitlementService, startEntitlementService } from '../billing/entitlementService';
+import { type AccountSync, startAccountSync } from '../sync/accountSync';
 import type { AccountScope } from './accountScope';
 import { loadCurrencyStore } from './currencyStore';
 import { createQueryClient, refreshQueriesOnWrite } from './queryClient';
@@ -14,6 +15,7 @@ import { createQueryClient, refreshQueriesOnWrite } from './queryClient';
 export interface Account extends AccountScope {
   queryClient: QueryClient;
   entitlements: EntitlementService;
+  sync: AccountSync;
   close(): Promise<void>;
 }
 
@@ -34,6 +36,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     ...scope,
     queryClient,
     entitlements: startEntitlementService(scope, scope.services.createBilling(scope.api)),
+    sync: await startAccountSync(scope),
     async close() {
       abortController.abort();
       queryClient.clear();

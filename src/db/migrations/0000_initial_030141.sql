@@ -88,6 +88,38 @@ CREATE TABLE `service_records` (
 CREATE INDEX `service_records_by_date` ON `service_records` (`vehicle_id`,`date`,`odometer_meters`,`id`,`category`,`is_paid_by_previous_owner`,`total_minor`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `service_records_by_odometer` ON `service_records` (`vehicle_id`,`odometer_meters`,`date`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `service_records_by_recency` ON `service_records` (`date`,`odometer_meters`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE TABLE `conflicts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`replaced_type` text NOT NULL,
+	`replaced_id` text NOT NULL,
+	`replaced_row` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rejections` (
+	`row_id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`revision` text NOT NULL,
+	`base_revision` text,
+	`code` text NOT NULL,
+	`invalid_fields` text NOT NULL,
+	`missing_parent_id` text,
+	`server_row` text
+);
+--> statement-breakpoint
+CREATE INDEX `rejections_by_missing_parent` ON `rejections` (`missing_parent_id`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`epoch` text,
+	`cursor` integer NOT NULL,
+	`is_restored` integer NOT NULL,
+	`is_paused` integer NOT NULL,
+	`last_synced_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `health_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
