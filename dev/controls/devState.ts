@@ -8,8 +8,15 @@ export interface DevState {
   billing: Partial<FakeBillingState>;
   /** False reports no connection and fails every API request, as in airplane mode. */
   isOnline: boolean;
+  /** False for the stand-in server, which has no sync. Read once, at launch. */
+  isSyncSupported: boolean;
   /** Null is the system time. */
   now: Timestamp | null;
 }
 
-export const DEFAULT_DEV_STATE: DevState = { billing: {}, isOnline: true, now: null };
+export const DEFAULT_DEV_STATE: DevState = {
+  billing: {},
+  isOnline: true,
+  isSyncSupported: process.env.EXPO_PUBLIC_DEV_SERVER !== 'stand-in',
+  now: null,
+};

@@ -60,6 +60,7 @@ export function createDevServices(apiUrl: string, devState: DevStore): AppServic
     ...services,
     apiConfig: { ...services.apiConfig, adapter: createSettableAdapter(devState) },
     clock,
+    isSyncSupported: devState.getState().isSyncSupported,
     network: createSettableNetwork(services.network, devState),
   };
 }

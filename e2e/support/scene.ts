@@ -44,7 +44,7 @@ const test = previewTest.extend<{ server: StandInServer }>({
 export function defineScene(name: string, scene: Scene): void {
   test(name, async ({ page, server }, testInfo) => {
     const app = new PreviewApp(page, server);
-    await app.setDevState({ now: SCENE_TIME, ...scene.devState });
+    await app.setDevState({ now: SCENE_TIME, isSyncSupported: false, ...scene.devState });
     await app.open();
     if (!scene.isSignedOut) await app.startSession(await signInByPassword(server, testLogins.free));
     if (scene.dataset) await app.loadDataset(scene.dataset);
