@@ -67,12 +67,23 @@ export function validateRecord(
   return errors;
 }
 
+type Purchase = Pick<Vehicle, 'purchaseDate' | 'purchaseOdometer'>;
+
+/** Whether the record lies before the purchase date or below the purchase odometer. */
+export function isBeforePurchase(
+  { date, odometer }: Pick<ServiceRecord, 'date' | 'odometer'>,
+  { purchaseDate, purchaseOdometer }: Purchase,
+): boolean {
+  return (
+    (purchaseDate !== null && date < purchaseDate) ||
+    (odometer !== null && odometer < purchaseOdometer)
+  );
+}
+
 /** Whether the record has a cost and precedes the purchase, so a previous owner may have paid. */
 export function isPayerAmbiguous(
   record: Pick<ServiceRecord, 'date' | 'odometer' | 'totalMinor'>,
-  vehicle: Pick<Vehicle, 'purchaseDate' | 'purchaseOdometer'>,
+  purchase: Purchase,
 ): boolean {
-  const isBeforePurchase = vehicle.purchaseDate !== null && record.date < vehicle.purchaseDate;
-  const isBelowPurchase = record.odometer !== null && record.odometer < vehicle.purchaseOdometer;
-  return record.totalMinor > 0 && (isBeforePurchase || isBelowPurchase);
+  return record.totalMinor > 0 && isBeforePurchase(record, purchase);
 }

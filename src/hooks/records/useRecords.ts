@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import {
   findFirstRecordDate,
@@ -6,8 +6,10 @@ import {
   listRecentRecords,
   type RecordView,
 } from '@/db/records/recordQueries';
+import { deleteRecords } from '@/db/records/recordWrites';
 import type { CalendarDate } from '@/domain/model';
 
+import { useDatabaseMutation } from '../useDatabaseMutation';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
 /** The result is null for an unknown or deleted record. */
@@ -27,4 +29,8 @@ export function useRecentRecords(vehicleId: string, limit: number): UseQueryResu
 
 export function useFirstRecordDate(): UseQueryResult<CalendarDate | null> {
   return useDatabaseQuery({ key: ['firstRecordDate'], read: findFirstRecordDate });
+}
+
+export function useDeleteRecord(recordId: string): UseMutationResult<void, Error, void> {
+  return useDatabaseMutation((transaction) => deleteRecords(transaction, [recordId]));
 }

@@ -1,0 +1,1 @@
+export { RecordFormPage as default } from '@/pages/RecordFormPage';

@@ -1,0 +1,1 @@
+export { RecordDetailPage as default } from '@/pages/RecordDetailPage';

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/form/FormTextField';
+import { OdometerWarningSheet } from '@/components/form/OdometerWarningSheet';
+import { Button, closeScreen, FormScreen, Notice } from '@/components/ui';
+import { useRecordForm } from '@/hooks/records/useRecordForm';
+import type { RecordFormSession, StartSession } from '@/hooks/records/useRecordFormSession';
+
+import { CategorySection } from './CategorySection';
+import { CostsSection } from './CostsSection';
+import { DateOdometerSection } from './DateOdometerSection';
+import { ItemsSection } from './ItemsSection';
+import { PayerSection, PayerSheet } from './PayerSection';
+import { TotalFooter } from './TotalFooter';
+import { VendorSection } from './VendorSection';
+
+interface RecordFormScreenProps {
+  title: string;
+  session: RecordFormSession;
+  startSession: StartSession;
+}
+
+export function RecordFormScreen({
+  title,
+  session,
+  startSession,
+}: RecordFormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, submission, hasContent, discardSheet, save, startOver } = useRecordForm(
+    session,
+    startSession,
+  );
+
+  const footer = (
+    <>
+      {submission.hasFailed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      <TotalFooter form={form}>
+        {hasContent ? (
+          <Button
+            label={t('record.form.save')}
+            isLoading={submission.isSaving}
+            onPress={() => save({ addsAnother: false })}
+          />
+        ) : (
+          <Button variant="secondary" label={t('common.done')} onPress={closeScreen} />
+        )}
+      </TotalFooter>
+    </>
+  );
+
+  return (
+    <FormScreen title={title} subtitle={session.vehicle.name} footer={footer}>
+      {session.draftValues && (
+        <Notice
+          icon="document-text-outline"
+          message={t('record.form.draftRestored')}
+          action={{ label: t('record.form.startOver'), onPress: startOver }}
+        />
+      )}
+      <DateOdometerSection form={form} session={session} />
+      <PayerSection form={form} session={session} />
+      <CategorySection form={form} />
+      <ItemsSection form={form} session={session} />
+      <CostsSection form={form} session={session} />
+      <VendorSection form={form} session={session} />
+      <FormTextField
+        multiline
+        control={form.control}
+        name="notes"
+        label={t('record.field.notes')}
+        placeholder={t('common.optional')}
+      />
+      {session.original === null && (
+        <Button
+          variant="secondary"
+          icon="duplicate-outline"
+          label={t('record.form.saveAndAddAnother')}
+          disabled={!hasContent}
+          onPress={() => save({ addsAnother: true })}
+        />
+      )}
+      <OdometerWarningSheet
+        warning={submission.odometerWarning}
+        unit={session.vehicle.unit}
+        onConfirm={submission.confirmOdometer}
+        onClose={() => {
+          submission.dismissQuestion();
+          form.setFocus('odometer');
+        }}
+      />
+      <PayerSheet
+        isVisible={submission.isAskingPayer}
+        onSelect={submission.choosePayer}
+        onClose={submission.dismissQuestion}
+      />
+      {discardSheet}
+    </FormScreen>
+  );
+}

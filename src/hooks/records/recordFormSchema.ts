@@ -1,0 +1,86 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import {
+  MAX_NOTES_LENGTH,
+  MAX_PART_NAME_LENGTH,
+  MAX_PART_QUANTITY,
+  MAX_VENDOR_LENGTH,
+} from '@/domain/limits';
+import type { CalendarDate, PartLine, ServiceRecord } from '@/domain/model';
+import { calculateRecordTotal } from '@/domain/money';
+import { validateRecord } from '@/domain/recordValidation';
+
+import { allowBlank, type FieldSchemas } from '../form/fieldSchemas';
+import {
+  recordFormValuesSchema,
+  type PartFormValues,
+  type Payer,
+  type RecordFormValues,
+} from './recordFormValues';
+
+/** The form after parsing. */
+export interface RecordFormOutput extends Omit<
+  ServiceRecord,
+  'id' | 'vehicleId' | 'isPaidByPreviousOwner'
+> {
+  payer: Payer | null;
+}
+
+/** A line without a name or cost parses to null, and is left out of the record. */
+export function createPartSchema(
+  fields: FieldSchemas,
+  t: TFunction,
+): z.ZodType<PartLine | null, PartFormValues> {
+  const filledPart = z
+    .object({
+      name: fields.text(MAX_PART_NAME_LENGTH),
+      quantity: fields.integer({
+        minimum: 1,
+        maximum: MAX_PART_QUANTITY,
+        messages: { notInteger: t('record.part.quantityNotInteger') },
+      }),
+      cost: allowBlank(fields.amount),
+    })
+    .transform(({ name, quantity, cost }) => ({ name, costMinor: cost ?? 0, quantity }));
+
+  return recordFormValuesSchema.shape.parts.element
+    .transform((part) => (`${part.name}${part.cost}`.trim() === '' ? null : part))
+    .pipe(filledPart.nullable());
+}
+
+export function createRecordFormSchema(
+  fields: FieldSchemas,
+  t: TFunction,
+  currentDate: CalendarDate,
+): z.ZodType<RecordFormOutput, RecordFormValues> {
+  return (
+    recordFormValuesSchema
+      .extend({
+        date: fields.pastDate,
+        odometer: allowBlank(fields.odometer),
+        parts: z.array(createPartSchema(fields, t)),
+        labor: allowBlank(fields.amount),
+        total: allowBlank(fields.amount),
+        vendor: allowBlank(fields.text(MAX_VENDOR_LENGTH)),
+        notes: allowBlank(fields.text(MAX_NOTES_LENGTH)),
+      })
+      .transform(({ isOdometerAutomatic, labor, total, ...values }): RecordFormOutput => {
+        const parts = values.parts.filter((part) => part !== null);
+        const laborMinor = labor ?? 0;
+        return {
+          ...values,
+          parts,
+          laborMinor,
+          totalMinor: total ?? calculateRecordTotal(parts, laborMinor),
+          isTotalOverridden: total !== null,
+          notes: values.notes ?? '',
+        };
+      })
+      // Valid fields can still add up to a total above the limit.
+      .refine((record) => !validateRecord(record, currentDate).includes('totalOutOfRange'), {
+        path: ['total'],
+        error: t('record.form.totalTooLarge'),
+      })
+  );
+}
