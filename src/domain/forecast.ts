@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import { addDays, countDaysBetween } from './calendarDate';
+import { DAYS_PER_YEAR } from './generalGuidance';
 import { evaluateItem, isAttentionStatus, type ItemHealth } from './itemHealth';
 import { MAX_INTERVAL_DAYS } from './limits';
 import type { CalendarDate } from './model';
@@ -49,6 +50,10 @@ export function estimateUsage(
   const windowStart = getUsageWindowStart(currentDate);
   const recentEntries = sortedEntries.filter((entry) => entry.date >= windowStart);
   return calculateUsage(recentEntries) ?? calculateUsage(sortedEntries);
+}
+
+export function getMonthlyDistance({ dailyDistance }: VehicleUsage): number {
+  return Math.round((dailyDistance * DAYS_PER_YEAR) / 12);
 }
 
 function estimateDistanceDueDate({ distance }: ItemHealth, usage: VehicleUsage | null) {

@@ -1,4 +1,11 @@
-import type { StandardItemKey, Vehicle } from './model';
+import { getGeneralIntervals } from './generalGuidance';
+import {
+  isStandardItemKey,
+  type DistanceUnit,
+  type HealthItem,
+  type StandardItemKey,
+  type Vehicle,
+} from './model';
 
 export type GuideTopic =
   StandardItemKey | 'glow_plugs' | 'electric_brakes' | 'electric_battery' | 'electric_air_filter';
@@ -17,4 +24,17 @@ export function getGuideTopic(
   if (powertrain === 'electric') return ELECTRIC_TOPICS[itemKey] ?? itemKey;
   const fuel = powertrain === 'hybrid' ? hybridFuel : powertrain;
   return itemKey === 'spark_plugs' && fuel === 'diesel' ? 'glow_plugs' : itemKey;
+}
+
+/** Splits the source `general` into the default intervals and intervals that the owner chose. */
+export function getIntervalOrigin(
+  item: HealthItem,
+  unit: DistanceUnit,
+): 'manual' | 'default' | 'owner' {
+  if (item.source === 'manufacturer') return 'manual';
+  if (!isStandardItemKey(item.key)) return 'owner';
+  const { intervalDistance, intervalDays } = getGeneralIntervals(item.key, unit);
+  const isDefault =
+    item.intervalDistance === intervalDistance && item.intervalDays === intervalDays;
+  return isDefault ? 'default' : 'owner';
 }

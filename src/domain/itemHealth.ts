@@ -65,7 +65,7 @@ export function hasInterval(item: ServiceIntervals): boolean {
   return item.intervalDistance !== null || item.intervalDays !== null;
 }
 
-function getWearStatus(wear: number): 'ok' | AttentionStatus {
+export function getWearStatus(wear: number): 'ok' | AttentionStatus {
   if (wear > 1) return 'overdue';
   return wear >= DUE_SOON_PERCENT / 100 ? 'due_soon' : 'ok';
 }
@@ -130,6 +130,15 @@ export function evaluateItem(
   const wear = Math.max(distance?.wear ?? 0, calendar?.wear ?? 0);
   const limitingInterval = distance?.wear === wear ? 'distance' : 'calendar';
   return { ...progress, status: getWearStatus(wear), wear, limitingInterval };
+}
+
+/** Returns the interval that sets the item's wear; null when its status is `unknown`. */
+export function getLimitingProgress(
+  item: ItemHealth,
+): { kind: IntervalKind; remaining: number } | null {
+  const kind = item.limitingInterval;
+  const progress = kind === null ? null : item[kind];
+  return kind === null || progress === null ? null : { kind, remaining: progress.remaining };
 }
 
 /** Lists the future status changes that follow from the calendar alone, earliest first. */

@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 
 import { getApproximateDuration, getExactDuration, type Duration } from '@/domain/duration';
 import type { ServiceIntervals } from '@/domain/generalGuidance';
-import type { IntervalKind, ItemHealth, ItemStatus } from '@/domain/itemHealth';
+import {
+  getLimitingProgress,
+  type IntervalKind,
+  type ItemHealth,
+  type ItemStatus,
+} from '@/domain/itemHealth';
 import { isStandardItemKey, type DistanceUnit, type HealthItem } from '@/domain/model';
 import type { Lifespan } from '@/domain/partTimeline';
 import {
@@ -66,15 +71,9 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
     return t(remaining < 0 ? 'health.remaining.over' : 'health.remaining.left', { amount });
   }
 
-  function getLimit(item: ItemHealth) {
-    const kind = item.limitingInterval;
-    const progress = kind === null ? null : item[kind];
-    return kind === null || progress === null ? null : { kind, remaining: progress.remaining };
-  }
-
   function describeNamedStatus(item: ItemHealth, unit: DistanceUnit) {
     const name = getItemName(item, t);
-    const limit = getLimit(item);
+    const limit = getLimitingProgress(item);
     if (limit === null) return t('health.named.unknown', { name });
     const { kind, remaining } = limit;
     if (remaining === 0) return t(`health.named.dueNow.${kind}`, { name });
@@ -100,7 +99,7 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
     getStatusLabel: (status) => t(`health.status.${status}`),
 
     describeStatus(item, unit) {
-      const limit = getLimit(item);
+      const limit = getLimitingProgress(item);
       const statusLabel = t(`health.status.${item.status}`);
       if (limit === null) return statusLabel;
       const { kind, remaining } = limit;

@@ -19,6 +19,8 @@ import {
 import { getUsageEntriesByVehicleId } from './usageEntries';
 
 export interface VehicleHealthSummary extends VehicleSummary {
+  /** The items as read, for an edit; `health` holds their evaluation. */
+  storedItems: Stored<TrackedItem>[];
   health: VehicleHealth;
   /** Null until two odometer entries are at least 14 days apart. */
   usage: VehicleUsage | null;
@@ -87,11 +89,13 @@ export async function listVehicleHealthSummaries(
 
   return summaries.map((summary) => {
     const { vehicle, currentOdometer } = summary;
+    const storedItems = itemsByVehicleId[vehicle.id] ?? [];
     return {
       ...summary,
+      storedItems,
       health: evaluateVehicleHealth(
         { powertrain: vehicle.powertrain, currentOdometer },
-        itemsByVehicleId[vehicle.id] ?? [],
+        storedItems,
         currentDate,
       ),
       usage: estimateUsage(entriesByVehicleId.get(vehicle.id) ?? [], currentDate),

@@ -31,3 +31,9 @@ export function useVehicleHealthSummary(
     keepsPreviousResult: true,
   });
 }
+
+/** The vehicles from which `vehicleId` can copy intervals. Empty until they have loaded. */
+export function useOtherVehicleSummaries(vehicleId: string): VehicleHealthSummary[] {
+  const { data: summaries = [] } = useVehicleHealthSummaries();
+  return summaries.filter(({ vehicle }) => vehicle.id !== vehicleId);
+}

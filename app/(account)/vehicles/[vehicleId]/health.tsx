@@ -1,0 +1,1 @@
+export { VehicleHealthPage as default } from '@/pages/VehicleHealthPage';

@@ -1,0 +1,1 @@
+export { ItemGuidePage as default } from '@/pages/ItemGuidePage';

@@ -1,0 +1,1 @@
+export { PartTimelinePage as default } from '@/pages/PartTimelinePage';

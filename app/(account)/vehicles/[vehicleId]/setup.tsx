@@ -1,0 +1,1 @@
+export { HealthSetupPage as default } from '@/pages/HealthSetupPage';

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipGroup, Field, FormScreen, useDiscardConfirmation } from '@/components/ui';
+import type { VehicleHealthSummary } from '@/db/health/healthQueries';
+import { listItemPresets } from '@/domain/itemPresets';
+import type { HealthItem } from '@/domain/model';
+import { isItemNameUsed } from '@/hooks/health/itemFormSchema';
+import { useItemForm } from '@/hooks/health/useItemForm';
+import { useServices } from '@/hooks/useServices';
+
+import { ItemFormFields } from './ItemFormFields';
+import { ItemFormFooter } from './ItemFormFooter';
+
+function buildBlankItem(id: string, vehicleId: string): HealthItem {
+  return {
+    id,
+    vehicleId,
+    key: id,
+    name: '',
+    intervalDistance: null,
+    intervalDays: null,
+    source: 'general',
+    initialDueDate: null,
+  };
+}
+
+/** The screen that adds a custom item. The Item Guide edits it afterwards. */
+export function CustomItemForm({ summary }: { summary: VehicleHealthSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { createUuid } = useServices();
+  const { vehicle, health } = summary;
+  const [blankItem] = useState(() => buildBlankItem(createUuid(), vehicle.id));
+  const itemForm = useItemForm(blankItem, health.items, () => leaveForm());
+  const { discardSheet, leaveForm } = useDiscardConfirmation(itemForm.hasChanges);
+  const enteredName = useWatch({ control: itemForm.control, name: 'name' });
+  const presets = listItemPresets(vehicle.powertrain)
+    .map((preset) => ({ ...preset, name: t(`health.presets.${preset.key}`) }))
+    .filter(({ name }) => !isItemNameUsed(name, health.items, t));
+
+  return (
+    <FormScreen
+      title={t('health.custom.newTitle')}
+      subtitle={vehicle.name}
+      footer={<ItemFormFooter itemForm={itemForm} />}
+    >
+      {presets.length > 0 && (
+        <Field label={t('health.custom.presets')} hint={t('health.custom.presetsHint')}>
+          <ChipGroup label={t('health.custom.presets')} role="radiogroup">
+            {presets.map(({ key, name, distance, days }) => (
+              <Chip
+                key={key}
+                role="radio"
+                label={name}
+                isSelected={name === enteredName}
+                onPress={() => {
+                  const intervalDistance = distance?.[vehicle.unit] ?? null;
+                  const intervalDays = days ?? null;
+                  itemForm.fillSchedule(
+                    { intervalDistance, intervalDays, source: 'general' },
+                    name,
+                  );
+                }}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+      <ItemFormFields control={itemForm.control} unit={vehicle.unit} hasName hasInitialDueDate />
+      {discardSheet}
+    </FormScreen>
+  );
+}

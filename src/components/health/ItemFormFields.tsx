@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
+import { FormTextField } from '@/components/form/FormTextField';
+import { IntegerField } from '@/components/form/IntegerField';
+import { ListGroup, OptionRow, SegmentedControl, Text } from '@/components/ui';
+import { DURATION_UNITS } from '@/domain/duration';
+import type { DistanceUnit } from '@/domain/model';
+import type { ItemForm } from '@/hooks/health/useItemForm';
+
+interface ItemFormFieldsProps {
+  control: ItemForm['control'];
+  unit: DistanceUnit;
+  hasName: boolean;
+  hasInitialDueDate: boolean;
+}
+
+export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
+  const { control, unit, hasName, hasInitialDueDate } = props;
+  const { t } = useTranslation();
+  const { field: durationUnit } = useController({
+    control,
+    name: 'durationUnit',
+    rules: { deps: 'durationCount' },
+  });
+  const { field: isFromManual } = useController({ control, name: 'isFromManual' });
+  return (
+    <>
+      {hasName && <FormTextField control={control} name="name" label={t('health.form.name')} />}
+      <FieldRow>
+        <IntegerField
+          control={control}
+          name="distance"
+          label={t('health.form.distance')}
+          placeholder={t('health.form.notSet')}
+          suffix={unit}
+        />
+        <IntegerField
+          control={control}
+          name="durationCount"
+          label={t('health.form.time')}
+          placeholder={t('health.form.notSet')}
+          suffix={t(`health.form.durationUnits.${durationUnit.value}`)}
+        />
+      </FieldRow>
+      <SegmentedControl
+        label={t('health.form.durationUnit')}
+        options={DURATION_UNITS.map((value) => ({
+          value,
+          label: t(`health.form.durationUnitOptions.${value}`),
+        }))}
+        value={durationUnit.value}
+        onChange={durationUnit.onChange}
+      />
+      <Text variant="caption" tone="subtle">
+        {t('health.form.intervalHint')}
+      </Text>
+      {hasInitialDueDate && (
+        <DateField
+          allowsFuture
+          control={control}
+          name="initialDueDate"
+          label={t('health.form.initialDueDate')}
+          hint={t('health.form.initialDueDateHint')}
+        />
+      )}
+      <ListGroup>
+        <OptionRow
+          role="checkbox"
+          title={t('health.form.fromManual')}
+          subtitle={t('health.form.fromManualHint')}
+          isSelected={isFromManual.value}
+          onPress={() => isFromManual.onChange(!isFromManual.value)}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Notice } from '@/components/ui';
+import type { ItemForm } from '@/hooks/health/useItemForm';
+import { spacing } from '@/theme';
+
+interface ItemFormFooterProps {
+  itemForm: ItemForm;
+  hasCancelButton?: boolean;
+}
+
+export function ItemFormFooter({ itemForm, hasCancelButton }: ItemFormFooterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {itemForm.hasSaveFailed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      <View style={styles.buttons}>
+        {hasCancelButton && (
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            style={styles.button}
+            onPress={itemForm.revertChanges}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          isLoading={itemForm.isSaving}
+          style={styles.button}
+          onPress={itemForm.submit}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

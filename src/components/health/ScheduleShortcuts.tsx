@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, MenuSheet } from '@/components/ui';
+import { getGeneralIntervals } from '@/domain/generalGuidance';
+import { isStandardItemKey, type HealthItem, type Vehicle } from '@/domain/model';
+import { copySchedule, findCorrespondingItem, type ItemSchedule } from '@/domain/scheduleCopy';
+import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
+import { useOtherVehicleSummaries } from '@/hooks/health/useVehicleHealth';
+
+interface ScheduleShortcutsProps {
+  vehicle: Vehicle;
+  item: HealthItem;
+  onSelect: (schedule: ItemSchedule) => void;
+}
+
+/** Offers the general guidance, and the item's intervals on the other vehicles. */
+export function ScheduleShortcuts({
+  vehicle,
+  item,
+  onSelect,
+}: ScheduleShortcutsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const phrases = useHealthPhrases();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const generalIntervals = isStandardItemKey(item.key)
+    ? getGeneralIntervals(item.key, vehicle.unit)
+    : null;
+  const copyActions = useOtherVehicleSummaries(vehicle.id).flatMap((other) => {
+    const otherItem = findCorrespondingItem(item, other.health.items);
+    if (otherItem === undefined) return [];
+    const schedule = copySchedule(otherItem, other.vehicle, vehicle);
+    return {
+      label: other.vehicle.name,
+      description: phrases.describeIntervals(schedule, vehicle.unit),
+      icon: 'car-outline' as const,
+      onPress: () => onSelect(schedule),
+    };
+  });
+  if (generalIntervals === null && copyActions.length === 0) return null;
+
+  return (
+    <ListGroup>
+      {generalIntervals !== null && (
+        <ListRow
+          title={t('health.form.reset')}
+          subtitle={phrases.describeIntervals(generalIntervals, vehicle.unit)}
+          icon="refresh-outline"
+          onPress={() => onSelect({ ...generalIntervals, source: 'general' })}
+        />
+      )}
+      {copyActions.length > 0 && (
+        <ListRow
+          title={t('health.copy.item')}
+          icon="copy-outline"
+          hasChevron
+          onPress={() => setIsMenuVisible(true)}
+        />
+      )}
+      <MenuSheet
+        isVisible={isMenuVisible}
+        title={t('health.copy.title')}
+        actions={copyActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { saveHealthItems } from '@/db/health/healthItemWrites';
+import type { Edit } from '@/db/syncedRows';
+import type { HealthItem } from '@/domain/model';
+import type { ItemSchedule } from '@/domain/scheduleCopy';
+
+import { useFieldSchemas } from '../form/useFieldSchemas';
+import { useFormSave } from '../form/useFormSave';
+import { useFormatter } from '../useFormatter';
+import {
+  createItemFormSchema,
+  getItemFormValues,
+  getScheduleFormValues,
+  type ItemFormValues,
+} from './itemFormSchema';
+
+export interface ItemForm {
+  control: UseFormReturn<ItemFormValues, unknown, HealthItem>['control'];
+  hasChanges: boolean;
+  isSaving: boolean;
+  hasSaveFailed: boolean;
+  submit: () => void;
+  /** Fills the fields and saves nothing. */
+  fillSchedule: (schedule: ItemSchedule, name?: string) => void;
+  revertChanges: () => void;
+}
+
+/** `onSaved` may leave the form open; it then follows `item` until the next edit. */
+export function useItemForm(
+  item: Edit<HealthItem>,
+  vehicleItems: HealthItem[],
+  onSaved: () => void,
+): ItemForm {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const schemas = useFieldSchemas();
+  // The version that the edit is based on. A sync must not replace it under unsaved input.
+  const [baseItem, setBaseItem] = useState(item);
+  const form = useForm<ItemFormValues, unknown, HealthItem>({
+    values: getItemFormValues(baseItem, formatter),
+    resolver: zodResolver(createItemFormSchema(baseItem, vehicleItems, { t, schemas })),
+  });
+  const hasChanges = form.formState.isDirty;
+  if (!hasChanges && baseItem !== item) setBaseItem(item);
+
+  const formSave = useFormSave<HealthItem>({
+    write: (transaction, editedItem) =>
+      saveHealthItems(transaction, [{ ...editedItem, revision: baseItem.revision }]),
+    onSaved(editedItem) {
+      form.reset(getItemFormValues(editedItem, formatter));
+      // A new item's form closes, and stays locked so that a double tap saves once.
+      if (baseItem.revision !== undefined) formSave.reset();
+      onSaved();
+    },
+  });
+
+  return {
+    control: form.control,
+    hasChanges,
+    isSaving: formSave.isSaving,
+    hasSaveFailed: formSave.error !== null,
+    submit: () => void form.handleSubmit(formSave.save)(),
+    fillSchedule(schedule, name = form.getValues('name')) {
+      const values = { ...form.getValues(), ...getScheduleFormValues(schedule, formatter), name };
+      form.reset(values, { keepDefaultValues: true });
+    },
+    revertChanges: () => form.reset(),
+  };
+}
