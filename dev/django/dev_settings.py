@@ -1,5 +1,7 @@
 """The production settings, changed for plain HTTP and the browser preview."""
 
+import warnings
+
 from config.settings import *
 
 SECURE_SSL_REDIRECT = False
@@ -11,6 +13,9 @@ CORS_EXPOSE_HEADERS = ["Retry-After"]
 
 # The console e-mail backend prints sign-in codes, which Celery would otherwise log line by line.
 CELERY_WORKER_REDIRECT_STDOUTS = False
+
+# Containers and CI machines often run as root.
+warnings.filterwarnings("ignore", "You're running the worker with superuser privileges")
 
 # Keeps servers that share one Redis apart.
 REDIS_KEY_PREFIX = DATABASES["default"]["NAME"]

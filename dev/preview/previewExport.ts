@@ -6,9 +6,9 @@ import { Hono } from 'hono';
 
 import { createExpoCommand, runCommand } from '../tools/commands';
 import { type HttpServer, startHttpServer } from '../tools/httpServer';
-import { DEV_DIRECTORY } from '../tools/paths';
+import { DATA_DIRECTORY } from '../tools/paths';
 
-const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, '.data/preview');
+const EXPORT_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
 const INDEX_PATH = path.join(EXPORT_DIRECTORY, 'index.html');
 
 /** Makes a production export of the browser preview. `REUSE_EXPORT=1` keeps the last one. */

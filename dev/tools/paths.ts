@@ -4,7 +4,8 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
-export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+/** Git ignores it. */
+export const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');
 
 export interface TemporaryDirectory extends Disposable {
   path: string;
