@@ -4,9 +4,9 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
-/** The stroke of assets/source/mark.svg: odometer drums above a ledger's rule. */
+/** The stroke of assets/source/mark.svg: a dial above the lines of a ledger. */
 const MARK_PATH =
-  'M11 22a5 5 0 0 1 10 0v9a5 5 0 0 1-10 0zM27 22a5 5 0 0 1 10 0v9a5 5 0 0 1-10 0zM43 15v3a5 5 0 0 0 10 0v-3M43 38v-3a5 5 0 0 1 10 0v3M11 47h42';
+  'M14 32a18 18 0 0 1 36 0M32 31l6-8M30.5 31a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0M14 41.5h36M14 50h21';
 
 export function Logo({ size = 28 }: { size?: number }): ReactElement {
   const { colors } = useTheme();
@@ -18,7 +18,7 @@ export function Logo({ size = 28 }: { size?: number }): ReactElement {
           d={MARK_PATH}
           fill="none"
           stroke={colors.onPrimary}
-          strokeWidth={3.5}
+          strokeWidth={4.5}
           strokeLinecap="round"
         />
       </Svg>

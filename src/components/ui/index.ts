@@ -35,4 +35,5 @@ export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
 export { useDiscardConfirmation } from './useDiscardConfirmation';
