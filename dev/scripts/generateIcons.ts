@@ -16,7 +16,12 @@ const ICONS = [
   { fileName: 'icon.png', size: 1024, markScale: 1, style: BACKGROUND },
   // Android masks an adaptive icon to the central two thirds.
   { fileName: 'adaptive-icon.png', size: 1024, markScale: 0.62, style: '' },
-  { fileName: 'splash-icon.png', size: 512, markScale: 1, style: `${BACKGROUND}; border-radius: 23%` },
+  {
+    fileName: 'splash-icon.png',
+    size: 512,
+    markScale: 1,
+    style: `${BACKGROUND}; border-radius: 23%`,
+  },
   // Android uses only the alpha channel of a notification icon.
   { fileName: 'notification-icon.png', size: 96, markScale: 1.4, style: '' },
 ];

@@ -48,6 +48,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
   const server = overrides.server ?? createStandIn({ getNow: clock.getNow });
   return {
     apiConfig: createInProcessApiConfig(server, network),
+    appInfo: { version: '1.2.3', supportEmail: 'support@example.com' },
     billing,
     clock,
     deviceName: 'Test phone',

@@ -13,6 +13,8 @@ import type { WebSocketClass } from './sync/syncSocket';
 /** The app's boundaries with the device and the server. An entry point builds them. */
 export interface AppServices {
   apiConfig: ApiConfig;
+  /** Without a `supportEmail`, the Support screen shows only its answers. */
+  appInfo: { version: string; supportEmail?: string };
   clock: Clock;
   /** Identifies this phone in the account's list of sessions. */
   deviceName: string;

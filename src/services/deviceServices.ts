@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 
@@ -18,6 +19,10 @@ export function createDeviceServices(
 ): AppServices {
   return {
     apiConfig: { baseURL: apiUrl },
+    appInfo: {
+      version: Constants.expoConfig?.version ?? '',
+      supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    },
     clock: deviceClock,
     deviceName: modelName ?? '',
     isSyncSupported: true,

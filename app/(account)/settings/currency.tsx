@@ -1,0 +1,1 @@
+export { CurrencyPage as default } from '@/pages/CurrencyPage';

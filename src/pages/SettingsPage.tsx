@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProSettingsSection } from '@/components/billing/ProSettingsSection';
+import { LegalLinks } from '@/components/legal/LegalLinks';
+import { AccountSummary } from '@/components/settings/AccountSummary';
+import { PreferencesSection } from '@/components/settings/PreferencesSection';
+import { Screen } from '@/components/ui';
+
+export function SettingsPage(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <AccountSummary />
+      <ProSettingsSection />
+      <PreferencesSection />
+      <LegalLinks pages={['support', 'privacy', 'terms', 'about']} />
+    </Screen>
+  );
+}
