@@ -1,0 +1,3 @@
+export { SignInLayout as default } from '@/root/SignInLayout';
+
+export const unstable_settings = { anchor: 'index' };
