@@ -72,10 +72,10 @@ export async function startDjangoServer(overrides: Environment = {}): Promise<Dj
     receiveCode: (email) =>
       retry(async () => {
         const code = listMailedCodes(mailDirectory, email).find(
-          (mailedCode) => !receivedCodes.has(email + mailedCode),
+          (mailedCode) => !receivedCodes.has(mailedCode),
         );
         if (!code) throw new Error(`No new code was mailed to ${email}.`);
-        receivedCodes.add(email + code);
+        receivedCodes.add(code);
         return code;
       }, POLLING_OPTIONS),
     runManagementCommand: (commandArguments) =>
