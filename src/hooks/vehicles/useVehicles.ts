@@ -1,11 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useCurrentDate } from '@/contexts/CurrentDateContext';
 import type { Stored } from '@/db/syncedRows';
 import {
   findVehicleSummary,
   listVehicles,
   type VehicleSummary,
 } from '@/db/vehicles/vehicleQueries';
+import { findVehicleOverview, type VehicleOverview } from '@/db/vehicles/vehicleOverview';
 import type { Vehicle } from '@/domain/model';
 
 import { useDatabaseQuery } from '../useDatabaseQuery';
@@ -19,5 +21,15 @@ export function useVehicleSummary(vehicleId: string): UseQueryResult<VehicleSumm
   return useDatabaseQuery({
     key: ['vehicleSummary', vehicleId],
     read: (executor) => findVehicleSummary(executor, vehicleId),
+  });
+}
+
+/** The result is null for an unknown or deleted vehicle. */
+export function useVehicleOverview(vehicleId: string): UseQueryResult<VehicleOverview | null> {
+  const currentDate = useCurrentDate();
+  return useDatabaseQuery({
+    key: ['vehicleOverview', vehicleId, currentDate],
+    read: (executor) => findVehicleOverview(executor, currentDate, vehicleId),
+    keepsPreviousResult: true,
   });
 }

@@ -1,24 +1,8 @@
-export interface User {
-  id: string;
-  email: string;
-  displayName: string;
-  phoneNumber: string;
-  homeRegion: string;
-  hasPassword: boolean;
-  createdAt: string;
-}
+import type { components } from './generated/schema';
 
-export interface TokenPair {
-  accessToken: string;
-  refreshToken: string;
-}
+export type ApiSchemas = components['schemas'];
 
-export interface SignInResult extends TokenPair {
-  user: User;
-}
-
-export interface ErrorBody {
-  code: string;
-  message: string;
-  fields?: Record<string, string[]>;
-}
+export type ErrorBody = ApiSchemas['Error'];
+export type SignInResult = ApiSchemas['SignIn'];
+export type TokenPair = ApiSchemas['TokenPair'];
+export type User = ApiSchemas['User'];

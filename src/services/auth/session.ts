@@ -31,8 +31,11 @@ export interface Session {
   updateUser(user: User): Promise<void>;
   /** Keeps the account's data on the phone, and does not wait for the server. */
   signOut(): Promise<void>;
-  /** Removes the account's data from the phone, after the server has deleted the account. */
-  signOutAndErase(): Promise<void>;
+  /**
+   * Removes the data of `account` from the phone, after the server has deleted it. By then a
+   * refused request may already have ended the session.
+   */
+  signOutAndErase(account: Account): Promise<void>;
 }
 
 /** Opens the cached session, if there is one, without reading the tokens or using the network. */
@@ -121,24 +124,21 @@ export async function restoreSession(
     signOut: () =>
       runIfSignedIn(async (account) => {
         // If this fails, the session stays in the account's list until it is revoked or expires.
-        const revocation = tokenStore.load().then((tokens) => revokeSession(services, tokens));
-        revocation.catch(noop);
+        revokeSession(services).catch(noop);
         await endSession(account, null);
       }),
 
-    signOutAndErase: () =>
-      runIfSignedIn(async (account) => {
+    signOutAndErase: (account) =>
+      transitionMutex.runExclusive(async () => {
         await endSession(account, null);
+        if (store.getState().status === 'signedOut') store.setState({ expiredEmail: null });
         await eraseAccount(account.storageId);
       }),
   };
 }
 
-async function revokeSession(
-  services: AppServices,
-  tokens: { refreshToken: string } | null,
-): Promise<void> {
-  await createPublicClient(services.apiConfig).post('/auth/sign-out', {
-    refreshToken: tokens?.refreshToken,
-  });
+async function revokeSession({ apiConfig, tokenStore }: AppServices): Promise<void> {
+  const tokens = await tokenStore.load();
+  if (tokens === null) return;
+  await createPublicClient(apiConfig).post('/auth/sign-out', { refreshToken: tokens.refreshToken });
 }

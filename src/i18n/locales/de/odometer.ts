@@ -1,3 +1,24 @@
 import type { Translation } from '../translation';
 
-export const odometer: Translation<'odometer'> = {};
+export const odometer: Translation<'odometer'> = {
+  label: 'Kilometerstand',
+  update: 'Stand aktualisieren',
+  date: 'Datum',
+  currentHint: 'Bisher {{value}}',
+  save: 'Stand speichern',
+  readings: 'Bisherige Stände',
+  editReading: 'Stand bearbeiten',
+  deleteReading: 'Stand löschen',
+  readingDeleted: 'Stand gelöscht',
+  all: {
+    title: 'Alle Kilometerstände',
+    hint: 'Trag die heutigen Stände ein. Lässt du ein Fahrzeug leer, bleibt es unverändert.',
+    save_zero: 'Stände speichern',
+    save_one: '{{count}} Stand speichern',
+    save_other: '{{count}} Stände speichern',
+    saved_one: '{{count}} Kilometerstand aktualisiert',
+    saved_other: '{{count}} Kilometerstände aktualisiert',
+    warningTitle: 'Prüfe diese Stände',
+    warningLine: '{{name}}: {{value}}, aber {{reference}} am {{date}}',
+  },
+};

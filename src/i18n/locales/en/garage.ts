@@ -1,1 +1,36 @@
-export const garage = {} as const;
+export const garage = {
+  title: 'Garage',
+  settings: 'Settings',
+  addVehicle: 'Add vehicle',
+  chooseVehicle: 'Which vehicle?',
+  soldSection: 'Sold',
+  empty: {
+    title: 'Your garage is empty',
+    message: 'Add a car to see what it costs per mile and what it needs next.',
+    messageInKilometers: 'Add a car to see what it costs per kilometer and what it needs next.',
+    action: 'Add your first vehicle',
+    import: 'Import from another app',
+  },
+  shortcuts: {
+    due: 'Due',
+    dueCount: '{{count}} due',
+    odometers: 'Odometers',
+    statistics: 'Statistics',
+    compare: 'Compare',
+  },
+  search: 'Search name, model or plate',
+  vehicleCount_one: '{{count}} vehicle',
+  vehicleCount_other: '{{count}} vehicles',
+  noResults: {
+    title: 'No vehicle matches',
+    message: 'Try part of a name, make, model or plate.',
+  },
+  sort: {
+    title: 'Sort by',
+    name: 'Name',
+    health: 'Worst health first',
+    costPerDistance: 'Highest running cost',
+    spend: 'Highest spend',
+    odometer: 'Highest odometer',
+  },
+} as const;

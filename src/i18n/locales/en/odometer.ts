@@ -1,1 +1,22 @@
-export const odometer = {} as const;
+export const odometer = {
+  label: 'Odometer',
+  update: 'Update odometer',
+  date: 'Date',
+  currentHint: 'Now at {{value}}',
+  save: 'Save reading',
+  readings: 'Readings',
+  editReading: 'Edit reading',
+  deleteReading: 'Delete reading',
+  readingDeleted: 'Reading deleted',
+  all: {
+    title: 'Update odometers',
+    hint: "Enter today's readings. A vehicle that you leave empty stays as it is.",
+    save_zero: 'Save readings',
+    save_one: 'Save {{count}} reading',
+    save_other: 'Save {{count}} readings',
+    saved_one: '{{count}} odometer updated',
+    saved_other: '{{count}} odometers updated',
+    warningTitle: 'Check these readings',
+    warningLine: '{{name}}: {{value}}, but {{reference}} on {{date}}',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { FleetOdometersPage as default } from '@/pages/FleetOdometersPage';

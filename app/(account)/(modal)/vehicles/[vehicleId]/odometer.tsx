@@ -1,0 +1,1 @@
+export { OdometerPage as default } from '@/pages/OdometerPage';

@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IntegerField } from '@/components/form/IntegerField';
+import {
+  Button,
+  ConfirmSheet,
+  FormScreen,
+  ListGroup,
+  ListItem,
+  Notice,
+  Text,
+  useDiscardConfirmation,
+  useToast,
+} from '@/components/ui';
+import type { VehicleSummary } from '@/db/vehicles/vehicleQueries';
+import {
+  type FleetReadingsForm,
+  useFleetReadingsForm,
+  useFleetReadingsSave,
+  type VehicleWarning,
+} from '@/hooks/odometer/useFleetReadings';
+import { useFormatter } from '@/hooks/useFormatter';
+
+/** Keeps the vehicles that it was opened with, so that no field appears or moves while typing. */
+export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDistance } = useFormatter();
+  const showToast = useToast();
+  const [summaries] = useState(props.summaries);
+  const vehicles = summaries.map((summary) => summary.vehicle);
+  const { control, formState, handleSubmit } = useFleetReadingsForm(vehicles);
+  const { discardSheet, leaveForm } = useDiscardConfirmation(formState.isDirty);
+  const saver = useFleetReadingsSave(vehicles, (count) => {
+    showToast({ tone: 'success', message: t('odometer.all.saved', { count }) });
+    leaveForm();
+  });
+
+  function describeWarning({ vehicle, value, reference }: VehicleWarning): string {
+    return t('odometer.all.warningLine', {
+      name: vehicle.name,
+      value: formatDistance(value, vehicle.unit),
+      reference: formatDistance(reference.value, vehicle.unit),
+      date: formatDate(reference.date),
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t('odometer.all.title')}
+      footer={
+        <>
+          {saver.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
+          <SaveButton
+            control={control}
+            isLoading={saver.isSaving}
+            onPress={() => handleSubmit(saver.save)()}
+          />
+        </>
+      }
+    >
+      <Text variant="secondary" tone="subtle">
+        {t('odometer.all.hint')}
+      </Text>
+      <ListGroup>
+        {summaries.map(({ vehicle, currentOdometer }) => (
+          <ListItem key={vehicle.id} style={styles.row}>
+            <View style={styles.labels}>
+              <Text weight="medium">{vehicle.name}</Text>
+              <Text variant="secondary" tone="subtle">
+                {t('odometer.currentHint', {
+                  value: formatDistance(currentOdometer, vehicle.unit),
+                })}
+              </Text>
+            </View>
+            <IntegerField
+              isLabelHidden
+              control={control}
+              name={vehicle.id}
+              label={vehicle.name}
+              suffix={vehicle.unit}
+              style={styles.field}
+            />
+          </ListItem>
+        ))}
+      </ListGroup>
+      <ConfirmSheet
+        isVisible={saver.warning !== null}
+        title={t('odometer.all.warningTitle')}
+        message={saver.warning?.map(describeWarning).join('\n') ?? ''}
+        confirmLabel={t('validation.odometerWarning.confirm')}
+        cancelLabel={t('validation.odometerWarning.cancel')}
+        onConfirm={saver.confirmWarning}
+        onClose={saver.dismissWarning}
+      />
+      {discardSheet}
+    </FormScreen>
+  );
+}
+
+interface SaveButtonProps extends Pick<FleetReadingsForm, 'control'> {
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** Watches the values itself, so that a keystroke does not render every field again. */
+function SaveButton({ control, ...buttonProps }: SaveButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const count = Object.values(useWatch({ control })).filter((text) => text?.trim()).length;
+  return (
+    <Button {...buttonProps} label={t('odometer.all.save', { count })} disabled={count === 0} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  labels: { flex: 1 },
+  field: { width: '46%' },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, useToast } from '@/components/ui';
+import { deleteReadings, saveReadings } from '@/db/odometer/readingWrites';
+import type { Stored } from '@/db/syncedRows';
+import type { OdometerReading, Vehicle } from '@/domain/model';
+import { useReadingForm, useReadingSave } from '@/hooks/odometer/useReadingForm';
+import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+
+import { ReadingFields } from './ReadingFields';
+
+interface ReadingEditorProps {
+  vehicle: Vehicle;
+  reading: Stored<OdometerReading>;
+  onDone: () => void;
+}
+
+export function ReadingEditor({ vehicle, reading, onDone }: ReadingEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const form = useReadingForm(reading);
+  const saver = useReadingSave(vehicle, reading, onDone);
+  const deletion = useDatabaseMutation(deleteReadings);
+  const restoration = useDatabaseMutation(saveReadings);
+
+  function showFailure(): void {
+    showToast({ tone: 'danger', message: t('common.saveFailed') });
+  }
+
+  function restoreReading(): void {
+    // Without a revision, the save is based on the tombstone.
+    restoration.mutateAsync([{ ...reading, revision: undefined }]).catch(showFailure);
+  }
+
+  function finishDeletion(): void {
+    onDone();
+    showToast({
+      message: t('odometer.readingDeleted'),
+      action: { label: t('common.undo'), onPress: restoreReading },
+    });
+  }
+
+  return (
+    <>
+      <ReadingFields form={form} saver={saver} unit={vehicle.unit} />
+      <Button
+        variant="dangerText"
+        icon="trash-outline"
+        label={t('odometer.deleteReading')}
+        isLoading={deletion.isPending}
+        onPress={() => deletion.mutateAsync([reading.id]).then(finishDeletion, showFailure)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { partition } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+
+import type { VehicleHealthSummary } from '@/db/health/healthQueries';
+import {
+  type GarageSortKey,
+  isOwned,
+  MAX_PERSONAL_VEHICLE_COUNT,
+  sortGarage,
+} from '@/domain/garage';
+import { matchesVehicleSearch } from '@/domain/vehicle';
+
+export interface GarageList {
+  isFleet: boolean;
+  /** The vehicles that match the search, in display order. */
+  owned: VehicleHealthSummary[];
+  sold: VehicleHealthSummary[];
+  search: string;
+  setSearch: (search: string) => void;
+  sortKey: GarageSortKey;
+  setSortKey: (sortKey: GarageSortKey) => void;
+}
+
+export function useGarageList(summaries: VehicleHealthSummary[]): GarageList {
+  const [search, setSearch] = useState('');
+  const [sortKey, setSortKey] = useState<GarageSortKey>('name');
+  const isFleet = summaries.filter(isOwned).length > MAX_PERSONAL_VEHICLE_COUNT;
+
+  const [owned, sold] = useMemo(() => {
+    if (!isFleet) return partition(summaries, isOwned);
+    const matches = summaries.filter(({ vehicle }) => matchesVehicleSearch(vehicle, search));
+    return partition(sortGarage(matches, sortKey), isOwned);
+  }, [summaries, isFleet, search, sortKey]);
+
+  return { isFleet, owned, sold, search, setSearch, sortKey, setSortKey };
+}
