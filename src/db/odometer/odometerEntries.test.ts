@@ -6,7 +6,7 @@ import { seedReading, seedRecord, seedVehicle } from '../../../dev/testing/build
 import { openTestDatabase } from '../../../dev/testing/testDatabase';
 import type { Database } from '../database';
 import { deleteRecords } from '../records/recordWrites';
-import { findOdometerContext, listDistancesDriven } from './odometerEntries';
+import { findOdometerContext, listDistancesDriven, sumDistanceDriven } from './odometerEntries';
 
 let database: Database;
 let vehicleId: string;
@@ -113,5 +113,15 @@ describe('listDistancesDriven', () => {
       { vehicleId, unit: 'mi', distances: [0] },
       { vehicleId: sold.id, unit: 'km', distances: [3000] },
     ]);
+  });
+});
+
+describe('sumDistanceDriven', () => {
+  it('converts each vehicle to one unit before adding', async () => {
+    await seedReading(database, vehicleId, 51_000);
+    await seedReading(database, (await seedVehicle(database, { unit: 'km' })).id, 51_000);
+    const range = { startDate: null, endDate: null };
+
+    expect(await database.read((executor) => sumDistanceDriven(executor, range, 'km'))).toBe(2609);
   });
 });

@@ -1,7 +1,8 @@
 import { eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 
 import { addDays } from '@/domain/calendarDate';
-import { convertFromMeters } from '@/domain/distance';
+import { convertDistance, convertFromMeters } from '@/domain/distance';
 import type { CalendarDate, DistanceUnit } from '@/domain/model';
 import {
   estimateEdgeOdometer,
@@ -159,4 +160,16 @@ export async function listDistancesDriven(
     });
     return { vehicleId: id, unit, distances };
   });
+}
+
+/** The distance driven in `range` by one vehicle or by all, in `unit`. */
+export async function sumDistanceDriven(
+  executor: Executor,
+  range: DateRange,
+  unit: DistanceUnit,
+  vehicleId?: string,
+): Promise<number> {
+  return sumBy(await listDistancesDriven(executor, [range], vehicleId), (vehicle) =>
+    convertDistance(vehicle.distances[0] ?? 0, vehicle.unit, unit),
+  );
 }

@@ -5,10 +5,9 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { sumBy } from 'es-toolkit';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { listDistancesDriven } from '@/db/odometer/odometerEntries';
+import { sumDistanceDriven } from '@/db/odometer/odometerEntries';
 import type { HistoryFilter } from '@/db/records/historyFilter';
 import {
   readHistoryPage,
@@ -17,7 +16,6 @@ import {
   type HistoryTotals,
   type PageRequest,
 } from '@/db/records/historyQueries';
-import { convertDistance } from '@/domain/distance';
 import type { DistanceUnit } from '@/domain/model';
 
 import { useDatabaseQuery } from '../useDatabaseQuery';
@@ -63,10 +61,7 @@ export function useHistorySummary(
       const totals = await readHistoryTotals(executor, filter);
       if (startDate === null && endDate === null) return { ...totals, distance: null, unit };
 
-      const vehicles = await listDistancesDriven(executor, [{ startDate, endDate }], vehicleId);
-      const distance = sumBy(vehicles, (vehicle) =>
-        convertDistance(vehicle.distances[0] ?? 0, vehicle.unit, unit),
-      );
+      const distance = await sumDistanceDriven(executor, { startDate, endDate }, unit, vehicleId);
       return { ...totals, distance, unit };
     },
   });

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual } from 'es-toolkit';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +62,6 @@ export function useRecordForm(
   const submission = useRecordSubmission(session, ({ output, addsAnother }) => {
     const { date, vendor, payer } = output;
     void closeDraft();
-    void notificationAsync(NotificationFeedbackType.Success);
     showToast({ message: t(addsAnother ? 'record.form.savedAndReady' : 'record.form.saved') });
     if (addsAnother) startSession({ date, vendor, payer });
     else leaveForm();
@@ -77,7 +75,7 @@ export function useRecordForm(
     save: ({ addsAnother }) =>
       form.handleSubmit((output) => {
         Keyboard.dismiss();
-        submission.submit({ output, addsAnother });
+        return submission.submit({ output, addsAnother });
       })(),
     async startOver() {
       await closeDraft();

@@ -1,7 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
-
-import { useAccount } from '@/contexts/AccountContext';
+import type { Executor } from '@/db/database';
 import { deleteDraft } from '@/db/drafts';
 import { findOdometerContext } from '@/db/odometer/odometerEntries';
 import { saveRecords } from '@/db/records/recordWrites';
@@ -9,6 +6,7 @@ import type { ServiceRecord } from '@/domain/model';
 import { findOdometerWarning, type OdometerWarning } from '@/domain/odometer';
 import { isBeforePurchase, isPayerAmbiguous } from '@/domain/recordValidation';
 
+import { useFormSave } from '../form/useFormSave';
 import type { RecordFormOutput } from './recordFormSchema';
 import type { Payer } from './recordFormValues';
 import type { RecordFormSession } from './useRecordFormSession';
@@ -25,13 +23,13 @@ type SaveQuestion = { request: SaveRequest } & (
 );
 
 export interface RecordSubmission {
-  submit: (request: SaveRequest) => void;
+  submit: (request: SaveRequest) => Promise<void>;
   isSaving: boolean;
   hasFailed: boolean;
   odometerWarning: OdometerWarning | null;
-  confirmOdometer: () => void;
+  confirmOdometer: () => Promise<void>;
   isAskingPayer: boolean;
-  choosePayer: (payer: Payer) => void;
+  choosePayer: (payer: Payer) => Promise<void>;
   dismissQuestion: () => void;
 }
 
@@ -43,77 +41,61 @@ export function isPayerRelevant(
   return isBeforePurchase(record, vehicle) || original?.isPaidByPreviousOwner === true;
 }
 
+/** An edit that changes neither the date nor the odometer is not questioned again. */
+async function findRecordWarning(
+  executor: Executor,
+  { date, odometer }: RecordFormOutput,
+  { vehicle, original, recordId }: RecordFormSession,
+): Promise<OdometerWarning | null> {
+  if (odometer === null || (date === original?.date && odometer === original.odometer)) return null;
+
+  const target = { vehicleId: vehicle.id, date, excludedId: recordId };
+  const context = await findOdometerContext(executor, target);
+  return findOdometerWarning({ date, value: odometer }, context, vehicle.unit);
+}
+
 /** Saves a valid form, after asking about an implausible odometer and then about the payer. */
 export function useRecordSubmission(
   session: RecordFormSession,
   onSaved: (request: SaveRequest) => void,
 ): RecordSubmission {
-  const { vehicle, original, recordId, revision, draftKey } = session;
-  const { database } = useAccount();
-  const [question, setQuestion] = useState<SaveQuestion | null>(null);
-  // A ref, because the second tap of a double tap can arrive before the next render.
-  const isLocked = useRef(false);
+  const { vehicle, recordId, revision, draftKey } = session;
 
-  async function findWarning({
-    date,
-    odometer,
-  }: RecordFormOutput): Promise<OdometerWarning | null> {
-    if (odometer === null || (date === original?.date && odometer === original.odometer)) {
-      return null;
-    }
-    const context = await database.read((executor) =>
-      findOdometerContext(executor, { vehicleId: vehicle.id, date, excludedId: recordId }),
-    );
-    return findOdometerWarning({ date, value: odometer }, context, vehicle.unit);
-  }
-
-  async function saveOrAsk(request: SaveRequest): Promise<SaveQuestion | null> {
-    const { payer, ...fields } = request.output;
-    const warning = request.isOdometerConfirmed ? null : await findWarning(request.output);
-    if (warning) return { kind: 'odometer', warning, request };
-    if (payer === null && isPayerAmbiguous(fields, vehicle)) return { kind: 'payer', request };
-
-    const isPaidByPreviousOwner = payer === 'previousOwner' && isPayerRelevant(fields, session);
-    const record = { ...fields, id: recordId, vehicleId: vehicle.id, isPaidByPreviousOwner };
-    await database.write(async (transaction) => {
-      await saveRecords(transaction, [{ ...record, revision }]);
+  const formSave = useFormSave<SaveRequest, SaveQuestion>({
+    async findWarning(executor, request) {
+      const { output, isOdometerConfirmed } = request;
+      const warning = isOdometerConfirmed
+        ? null
+        : await findRecordWarning(executor, output, session);
+      if (warning) return { kind: 'odometer', warning, request };
+      const needsPayer = output.payer === null && isPayerAmbiguous(output, vehicle);
+      return needsPayer ? { kind: 'payer', request } : null;
+    },
+    async write(transaction, { output: { payer, ...fields } }) {
+      const isPaidByPreviousOwner = payer === 'previousOwner' && isPayerRelevant(fields, session);
+      await saveRecords(transaction, [
+        { ...fields, id: recordId, revision, vehicleId: vehicle.id, isPaidByPreviousOwner },
+      ]);
       await deleteDraft(transaction, draftKey);
-    });
-    return null;
-  }
-
-  const save = useMutation({
-    mutationFn: saveOrAsk,
-    onSuccess(nextQuestion, request) {
-      // After a save the lock stays, since the form remains tappable while it closes.
-      isLocked.current = nextQuestion === null;
-      setQuestion(nextQuestion);
-      if (nextQuestion === null) onSaved(request);
     },
-    onError() {
-      isLocked.current = false;
-    },
+    onSaved,
   });
-
-  function submit(request: SaveRequest): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    setQuestion(null);
-    save.mutate(request);
-  }
+  const { save, warning: question } = formSave;
 
   return {
-    submit,
-    isSaving: save.isPending,
-    hasFailed: save.isError,
+    submit: save,
+    isSaving: formSave.isSaving,
+    hasFailed: formSave.error !== null,
     odometerWarning: question?.kind === 'odometer' ? question.warning : null,
-    confirmOdometer() {
-      if (question) submit({ ...question.request, isOdometerConfirmed: true });
+    async confirmOdometer() {
+      if (question) await save({ ...question.request, isOdometerConfirmed: true });
     },
     isAskingPayer: question?.kind === 'payer',
-    choosePayer(payer) {
-      if (question) submit({ ...question.request, output: { ...question.request.output, payer } });
+    async choosePayer(payer) {
+      if (!question) return;
+      const { request } = question;
+      await save({ ...request, output: { ...request.output, payer } });
     },
-    dismissQuestion: () => setQuestion(null),
+    dismissQuestion: formSave.dismissWarning,
   };
 }
