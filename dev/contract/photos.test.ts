@@ -10,9 +10,17 @@ const ONE_PIXEL_PNG = Buffer.from(
   'base64',
 );
 
-function uploadPhoto(client: AxiosInstance, fields: object = {}, content = ONE_PIXEL_PNG) {
-  const file = new File([content], 'receipt.png');
-  return client.postForm('/photos', { recordId: randomUUID(), file, ...fields });
+function uploadPhoto(
+  client: AxiosInstance,
+  fields: Record<string, string> = {},
+  content = ONE_PIXEL_PNG,
+) {
+  const form = new FormData();
+  Object.entries({ recordId: randomUUID(), ...fields }).forEach(([name, value]) =>
+    form.append(name, value),
+  );
+  form.append('file', new File([content], 'receipt.png'));
+  return client.post('/photos', form);
 }
 
 describeContract('/photos', (api) => {
