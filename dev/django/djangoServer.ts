@@ -6,7 +6,7 @@ import { retry } from 'es-toolkit';
 import getPort from 'get-port';
 
 import type { ApiServer } from '../tools/apiServer';
-import { type Environment, OUTPUT_TO_STDERR, startCommand } from '../tools/commands';
+import { type Environment, STDERR_ONLY, startCommand } from '../tools/commands';
 import { createTemporaryDirectory } from '../tools/paths';
 import { listMailedCodes } from './mailDirectory';
 import {
@@ -48,7 +48,7 @@ export async function startDjangoServer(overrides: Environment = {}): Promise<Dj
     ...overrides,
   };
   const start = (commandLine: string[]) =>
-    startCommand(createServerCommand(commandLine, environment), OUTPUT_TO_STDERR);
+    startCommand(createServerCommand(commandLine, environment), STDERR_ONLY);
 
   await start(PREPARE_DATABASE).completion;
   const port = await getPort({ host: '127.0.0.1' });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
-import { createExpoCommand, runCommand } from '../tools/commands';
+import { createExpoCommand, runCommand, STDERR_ONLY } from '../tools/commands';
 import { type HttpServer, startHttpServer } from '../tools/httpServer';
 import { DATA_DIRECTORY } from '../tools/paths';
 
@@ -15,7 +15,10 @@ const INDEX_PATH = path.join(EXPORT_DIRECTORY, 'index.html');
 export async function exportPreview(): Promise<void> {
   if (process.env.REUSE_EXPORT === '1' && existsSync(INDEX_PATH)) return;
   const expoArguments = ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, 'dev'];
-  await runCommand(createExpoCommand(expoArguments), ['ignore', 'ignore', 'inherit']);
+  await runCommand(
+    createExpoCommand(expoArguments, { EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com' }),
+    STDERR_ONLY,
+  );
 }
 
 export function startPreviewServer(): Promise<HttpServer> {

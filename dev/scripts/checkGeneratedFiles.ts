@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import drizzleConfig from '../../drizzle.config';
 import { createServerCommand } from '../django/serverCommands';
-import { runCommand } from '../tools/commands';
+import { runCommand, STDERR_ONLY } from '../tools/commands';
 import { createTemporaryDirectory } from '../tools/paths';
 import { runScript } from '../tools/runScript';
 
@@ -38,7 +38,7 @@ async function checkSqliteMigrations(): Promise<void> {
         `--out=${outputPath}`,
       ],
     },
-    ['ignore', 'ignore', 'inherit'],
+    STDERR_ONLY,
   );
   if (readdirSync(directory.path).length !== readdirSync(drizzleConfig.out!).length) {
     throw new Error('The SQLite schema lacks a migration. Run `npm run generate:migration`.');

@@ -23,7 +23,7 @@ import { runScript } from '../tools/runScript';
 const FAKE_SERVER_OPTION = '--fake-server';
 /** All interfaces, so that a phone on the same network reaches the API. */
 const API_HOST = '0.0.0.0';
-const API_PORT = loadDevEnvironment().API_PORT!;
+const { API_PORT, SUPPORT_EMAIL } = loadDevEnvironment();
 
 /** Expo owns the terminal's input, and gets every other command-line option. */
 function startExpo(serverName: 'django' | 'stand-in'): RunningCommand {
@@ -36,6 +36,7 @@ function startExpo(serverName: 'django' | 'stand-in'): RunningCommand {
     createExpoCommand(['start', '--dev-client', ...expoOptions, 'dev'], {
       EXPO_PUBLIC_DEV_API_PORT: API_PORT,
       EXPO_PUBLIC_DEV_SERVER: serverName,
+      EXPO_PUBLIC_SUPPORT_EMAIL: SUPPORT_EMAIL,
     }),
   );
 }
@@ -53,7 +54,7 @@ async function runWithDjango(): Promise<void> {
   await runCommand(createServerCommand(PREPARE_DATABASE));
   mkdirSync(DATA_DIRECTORY, { recursive: true });
   const serverCommandLines = [
-    [...UVICORN, '--host', API_HOST, '--port', API_PORT, '--reload', '--log-level', 'warning'],
+    [...UVICORN, '--host', API_HOST, '--port', API_PORT!, '--reload', '--log-level', 'warning'],
     CELERY_WORKER,
     [...CELERY, 'beat', '--schedule', path.join(DATA_DIRECTORY, 'celery-beat')],
   ];

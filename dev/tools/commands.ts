@@ -59,5 +59,5 @@ export function runCommand(command: Command, stdio?: SpawnOptions['stdio']): Pro
   return startCommand(command, stdio).completion;
 }
 
-/** Sends a command's output to stderr, which keeps stdout free for `--json` results. */
-export const OUTPUT_TO_STDERR: SpawnOptions['stdio'] = ['ignore', 2, 2];
+/** Keeps stdout free for test reports and `--json` results. */
+export const STDERR_ONLY: SpawnOptions['stdio'] = ['ignore', 'ignore', 'inherit'];
