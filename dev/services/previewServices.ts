@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 
+import { browserFilePicker } from '../fakes/browserFilePicker';
 import { createFakeTokenStore } from '../fakes/memoryStores';
 
 /** Replaces the services that a browser lacks. */
@@ -7,6 +8,7 @@ export function createPreviewServices(services: AppServices): AppServices {
   return {
     ...services,
     deviceName: 'Browser preview',
+    filePicker: browserFilePicker,
     tokenStore: createFakeTokenStore(services.keyValueStore),
   };
 }

@@ -5,6 +5,7 @@ import type { Region } from '@/services/locale/region';
 
 import { createFakeBilling, type FakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
+import { createFakeFilePicker, type FakeFilePicker } from '../fakes/fakeFilePicker';
 import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
 import { FakeWebSocket } from '../fakes/fakeWebSocket';
@@ -34,6 +35,7 @@ export const GERMAN_REGION: Region = {
 export interface TestServices extends AppServices {
   billing: FakeBilling;
   clock: FakeClock;
+  filePicker: FakeFilePicker;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
   /** Pass another phone's `server` as an override to share it. */
@@ -52,6 +54,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     billing,
     clock,
     deviceName: 'Test phone',
+    filePicker: createFakeFilePicker(),
     isSyncSupported: false,
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createFakeLifecycle(),

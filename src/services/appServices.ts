@@ -4,6 +4,7 @@ import type { ApiClient, ApiConfig } from './api/apiClient';
 import type { TokenStore } from './auth/tokenStore';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
+import type { FilePicker } from './import/filePicker';
 import type { Lifecycle } from './lifecycle/lifecycle';
 import type { Region } from './locale/region';
 import type { Network } from './network/network';
@@ -18,6 +19,7 @@ export interface AppServices {
   clock: Clock;
   /** Identifies this phone in the account's list of sessions. */
   deviceName: string;
+  filePicker: FilePicker;
   /** False for a server without `/sync`, which keeps backup paused. */
   isSyncSupported: boolean;
   keyValueStore: KeyValueStore;

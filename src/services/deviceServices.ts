@@ -8,6 +8,7 @@ import { deviceSqliteFiles } from '@/db/deviceSqliteFiles';
 import type { AppServices } from './appServices';
 import { deviceTokenStore } from './auth/deviceTokenStore';
 import { deviceClock } from './clock/deviceClock';
+import { deviceFilePicker } from './import/deviceFilePicker';
 import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { getDeviceRegion } from './locale/deviceRegion';
 import { deviceNetwork } from './network/deviceNetwork';
@@ -25,6 +26,7 @@ export function createDeviceServices(
     },
     clock: deviceClock,
     deviceName: modelName ?? '',
+    filePicker: deviceFilePicker,
     isSyncSupported: true,
     keyValueStore: AsyncStorage,
     lifecycle: deviceLifecycle,

@@ -1,5 +1,6 @@
 export * from './drafts';
 export * from './entitlement';
+export * from './imports';
 export * from './outbox';
 export * from './photos';
 export * from './preferences';

@@ -9,6 +9,23 @@ CREATE TABLE `entitlement` (
 	`last_verified_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `import_batch_rows` (
+	`batch_id` text NOT NULL,
+	`type` text NOT NULL,
+	`row_id` text NOT NULL,
+	PRIMARY KEY(`batch_id`, `type`, `row_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `import_batches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`imported_at` text NOT NULL,
+	`record_count` integer NOT NULL,
+	`reading_count` integer NOT NULL,
+	`total_minor` integer NOT NULL,
+	`purchase_changes` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,

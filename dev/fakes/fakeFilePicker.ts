@@ -1,0 +1,21 @@
+import { strToU8 } from 'fflate';
+
+import type { FilePicker, PickedFile } from '@/services/import/filePicker';
+
+export function buildPickedFile(content: string | Uint8Array, name = 'log.csv'): PickedFile {
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  return { name, byteCount: bytes.length, readBytes: () => Promise.resolve(bytes) };
+}
+
+export interface FakeFilePicker extends FilePicker {
+  /** What the user picks next. Null cancels. */
+  nextFile: PickedFile | null;
+}
+
+export function createFakeFilePicker(): FakeFilePicker {
+  const picker: FakeFilePicker = {
+    nextFile: null,
+    pickFile: () => Promise.resolve(picker.nextFile),
+  };
+  return picker;
+}

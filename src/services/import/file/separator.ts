@@ -1,0 +1,29 @@
+import { sumBy } from 'es-toolkit';
+import Papa from 'papaparse';
+
+export const SEPARATORS = [',', ';', '\t', '|'] as const;
+export type Separator = (typeof SEPARATORS)[number];
+
+const SAMPLE_LENGTH = 32_768;
+
+/** A sign that the cell was split at the wrong character. */
+const LEFTOVER_SYNTAX = /[,;\t|]|"[^"]*"./;
+
+function countCleanCells(sample: string, separator: Separator): number {
+  const { data } = Papa.parse<string[]>(sample, { delimiter: separator, newline: '\n' });
+  return sumBy(data, (cells) =>
+    cells.length > 1 ? cells.filter((cell) => !LEFTOVER_SYNTAX.test(cell.trim())).length : 0,
+  );
+}
+
+/**
+ * Returns the separators that split `text` best: more than one when they tie. Papa's own guess
+ * needs equally long rows, which files with title rows or several sections do not have.
+ */
+export function detectSeparators(text: string): [Separator, ...Separator[]] {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const scores = SEPARATORS.map((separator) => countCleanCells(sample, separator));
+  const bestScore = Math.max(...scores);
+  const [best = ',', ...tied] = SEPARATORS.filter((_, index) => scores[index] === bestScore);
+  return bestScore === 0 ? [','] : [best, ...tied];
+}
