@@ -4,6 +4,7 @@ import path from 'node:path';
 import drizzleConfig from '../../drizzle.config';
 import { createServerCommand } from '../django/serverCommands';
 import { runCommand, STDERR_ONLY } from '../tools/commands';
+import { LEGAL_TEXT_PATH, serializeLegalText } from '../tools/legalText';
 import { createTemporaryDirectory } from '../tools/paths';
 import { runScript } from '../tools/runScript';
 
@@ -45,7 +46,14 @@ async function checkSqliteMigrations(): Promise<void> {
   }
 }
 
+function checkLegalText(): void {
+  if (readFileSync(LEGAL_TEXT_PATH, 'utf8') !== serializeLegalText()) {
+    throw new Error("The server's legal text is out of date. Run `npm run generate:legal-text`.");
+  }
+}
+
 runScript(async () => {
+  checkLegalText();
   await checkOpenApiFile();
   await checkDjangoMigrations();
   await checkSqliteMigrations();

@@ -28,6 +28,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "accounts",
+    "pages",
     "photos",
     "vehicles",
 ]
@@ -39,7 +40,13 @@ MIDDLEWARE = [
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 
-TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {"context_processors": ["core.context_processors.get_operator_context"]},
+    }
+]
 
 LOGGING = {
     "version": 1,
@@ -47,8 +54,8 @@ LOGGING = {
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
-    # Without handlers of their own, Django's records are written once, by the root handler.
-    "loggers": {"django": {"handlers": []}},
+    # Replaces Django's own handlers and level with those of the root logger.
+    "loggers": {"django": {"handlers": [], "level": "NOTSET"}},
 }
 
 # HTTPS

@@ -7,6 +7,7 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("sync", SyncView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("pages.urls")),
     path("", include("photos.urls")),
 ]
 

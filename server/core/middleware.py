@@ -1,16 +1,15 @@
 import json
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
 
+from asgiref.typing import (
+    ASGI3Application,
+    ASGIReceiveCallable,
+    ASGIReceiveEvent,
+    ASGISendCallable,
+    HTTPScope,
+)
 from django.conf import settings
 
 from core.errors import ApiError, ErrorCode
-
-Scope = dict[str, Any]
-Message = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Message]]
-Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[Scope, Receive, Send], Awaitable[None]]
 
 
 class BodySizeLimitMiddleware:
@@ -20,10 +19,12 @@ class BodySizeLimitMiddleware:
     middleware runs.
     """
 
-    def __init__(self, application: Application) -> None:
+    def __init__(self, application: ASGI3Application) -> None:
         self.application = application
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         max_bytes = settings.MAX_BODY_BYTES_BY_PATH.get(scope["path"], settings.MAX_BODY_BYTES)
         if int(dict(scope["headers"]).get(b"content-length", 0)) > max_bytes:
             await send_refusal(send, max_bytes)
@@ -32,10 +33,11 @@ class BodySizeLimitMiddleware:
         received_bytes = 0
 
         # A chunked request declares no length, so its bytes are counted as they arrive.
-        async def receive_within_limit() -> Message:
+        async def receive_within_limit() -> ASGIReceiveEvent:
             nonlocal received_bytes
             message = await receive()
-            received_bytes += len(message.get("body", b""))
+            if message["type"] == "http.request":
+                received_bytes += len(message.get("body", b""))
             if received_bytes <= max_bytes:
                 return message
             await send_refusal(send, max_bytes)
@@ -44,9 +46,16 @@ class BodySizeLimitMiddleware:
         await self.application(scope, receive_within_limit, send)
 
 
-async def send_refusal(send: Send, max_bytes: int) -> None:
+async def send_refusal(send: ASGISendCallable, max_bytes: int) -> None:
     error = ApiError(ErrorCode.REQUEST_TOO_LARGE, f"The request body exceeds {max_bytes} bytes.")
     body = json.dumps(error.body).encode()
     headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
-    await send({"type": "http.response.start", "status": error.code.status, "headers": headers})
-    await send({"type": "http.response.body", "body": body})
+    await send(
+        {
+            "type": "http.response.start",
+            "status": error.code.status,
+            "headers": headers,
+            "trailers": False,
+        }
+    )
+    await send({"type": "http.response.body", "body": body, "more_body": False})

@@ -26,13 +26,19 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         return renamed_fields
 
 
+def validate_data(
+    serializer_class: type[serializers.Serializer[Any]], data: object
+) -> dict[str, Any]:
+    """Returns the validated form of `data`, or raises `ValidationError`."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
 def validate_request(
     serializer_class: type[serializers.Serializer[Any]], request: Request
 ) -> dict[str, Any]:
-    """Returns the validated body of `request`, or raises `ValidationError`."""
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return validate_data(serializer_class, request.data)
 
 
 class ErrorSerializer(serializers.Serializer[Any]):

@@ -14,7 +14,7 @@ ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 MAX_SIDE_PIXELS = 2560
 JPEG_QUALITY = 85
 # What Pillow's decoders raise for malformed input.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, struct.error)
+DECODING_ERRORS = (EOFError, IndexError, OSError, SyntaxError, TypeError, ValueError, struct.error)
 
 # A decoded image can take hundreds of megabytes, so a process holds at most two at a time.
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
@@ -52,6 +52,8 @@ def _convert_to_jpeg(file: IO[bytes]) -> bytes:
         orientation = source.getexif().get(ExifTags.Base.Orientation)
         image = _convert_to_rgb(source)
         image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
+        # Detaches the pixels from the decoder, which restores the file's metadata on each load().
+        image = image.copy()
 
     # save() copies comments and XMP from `info`. Clearing it first also keeps exif_transpose()
     # from serializing the other EXIF tags, which fails if one is malformed.

@@ -3,6 +3,8 @@ from factory.django import DjangoModelFactory, Password
 
 from accounts.models import Session, User
 
+PASSWORD = "torque wrench 42"
+
 
 class UserFactory(DjangoModelFactory):
     class Meta:

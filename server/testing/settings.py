@@ -1,4 +1,4 @@
-"""Settings for pytest. Only DATABASE_URL and REDIS_URL come from the environment."""
+"""Settings for pytest. The environment must hold DATABASE_URL and REDIS_URL."""
 
 import os
 
@@ -6,11 +6,12 @@ os.environ.update(
     ALLOWED_HOSTS="testserver,127.0.0.1",
     DEFAULT_FROM_EMAIL="Odoledger <no-reply@example.com>",
     EMAIL_URL="memorymail://",
-    MEDIA_ROOT=os.devnull,  # The `media_root` fixture gives each test its own directory.
     OPERATOR_NAME="Example Operator",
     SECRET_KEY="test-only-key-that-is-long-enough-for-hmac-sha256-signatures",
     SUPPORT_EMAIL="support@example.com",
 )
+# The `media_root` fixture gives each test its own directory.
+os.environ.setdefault("MEDIA_ROOT", os.devnull)
 
 from config.settings import *
 

@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from accounts.models import CODE_LIFETIME, OneTimeCode
 from accounts.services.credentials import calculate_code_digest
+from core.context_processors import get_operator_context
 
 CODE_LENGTH = 6
 MAIL_LANGUAGES = ["en", "de"]
@@ -55,8 +56,7 @@ def _create_message(*, email: str, code: str, language: str) -> mail.EmailMessag
     context = {
         "code": code,
         "lifetime_minutes": CODE_LIFETIME // timedelta(minutes=1),
-        "operator_name": settings.OPERATOR_NAME,
-        "support_email": settings.SUPPORT_EMAIL,
+        **get_operator_context(),
     }
     text = render_to_string(f"accounts/code_mail.{language}.txt", context)
     subject, body = text.split("\n\n", maxsplit=1)
