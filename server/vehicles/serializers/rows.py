@@ -10,6 +10,7 @@ from rest_framework.fields import Field
 from core.serializers import CamelCaseSerializer
 from vehicles.models import (
     AMOUNT_RANGE,
+    MODEL_BY_ROW_TYPE,
     Conflict,
     ErasedRow,
     HealthItem,
@@ -124,9 +125,7 @@ def get_row_serializer(row_type: RowType) -> RowSerializer:
 
 def parse_row(row_type: RowType, data: object) -> SyncedRow:
     """Returns an unsaved model instance, or raises `ValidationError`."""
-    serializer = get_row_serializer(row_type)
-    row: SyncedRow = serializer.Meta.model(**serializer.run_validation(data))
-    return row
+    return MODEL_BY_ROW_TYPE[row_type](**get_row_serializer(row_type).run_validation(data))
 
 
 def serialize_row(row: SyncedRow) -> dict[str, Any]:

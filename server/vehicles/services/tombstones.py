@@ -12,6 +12,7 @@ from vehicles.services.changes import RowKey, get_parent_key, get_row_key
 from vehicles.services.row_batch import ROWS_PER_INSERT, filter_ids
 
 TOMBSTONE_RETENTION = timedelta(days=30)
+KEPT_FIELDS = ["id", "revision", "sequence_number", "deleted_at"]
 
 
 def match_expired_tombstones() -> Q:
@@ -85,15 +86,9 @@ def find_retained_keys(
 
 def list_link_fields(model: type[SyncedRow]) -> list[str]:
     parent_fields = [model.parent_field] if model.parent_model else []
-    return ["revision", "sequence_number", "deleted_at", *parent_fields]
+    return [*KEPT_FIELDS, *parent_fields]
 
 
 def convert_to_erased_row(user_id: UUID, tombstone: SyncedRow) -> ErasedRow:
-    return ErasedRow(
-        user_id=user_id,
-        type=tombstone.row_type,
-        id=tombstone.id,
-        revision=tombstone.revision,
-        sequence_number=tombstone.sequence_number,
-        deleted_at=tombstone.deleted_at,
-    )
+    values = {name: getattr(tombstone, name) for name in KEPT_FIELDS}
+    return ErasedRow(user_id=user_id, type=tombstone.row_type, **values)
