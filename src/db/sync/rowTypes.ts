@@ -53,3 +53,18 @@ export function getParentId(
 ): string | null {
   return row.vehicleId ?? row.recordId ?? null;
 }
+
+/** Returns the rows of `keys` by id, tombstones included. */
+export async function findTypedRows(
+  executor: Executor,
+  keys: { type: SyncedRowType; id: string }[],
+): Promise<Map<string, TypedRow>> {
+  const typedRows = new Map<string, TypedRow>();
+  for (const type of ROW_TYPES_PARENTS_FIRST) {
+    const rowIds = keys.filter((key) => key.type === type).map((key) => key.id);
+    for (const row of await findRowsById(executor, type, rowIds)) {
+      typedRows.set(row.id, { type, row } as TypedRow);
+    }
+  }
+  return typedRows;
+}

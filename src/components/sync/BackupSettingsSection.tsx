@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type IconName, ListGroup, ListRow, Section, SwitchRow, useToast } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { type BackupSummary, useBackupSummary } from '@/hooks/sync/useBackupSummary';
+import { useReviewEntryCount } from '@/hooks/sync/useReview';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Tone } from '@/theme';
+
+const APPEARANCE_BY_STATE: Record<BackupSummary['state'], { icon: IconName; iconTone: Tone }> = {
+  complete: { icon: 'cloud-done-outline', iconTone: 'success' },
+  incomplete: { icon: 'cloud-upload-outline', iconTone: 'primary' },
+  paused: { icon: 'pause-outline', iconTone: 'subtle' },
+  failed: { icon: 'cloud-offline-outline', iconTone: 'warning' },
+};
+
+export function BackupSettingsSection(): ReactElement {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatter();
+  const showToast = useToast();
+  const { sync, services } = useAccount();
+  const { state, ...texts } = useBackupSummary();
+  const count = useReviewEntryCount();
+  const isPaused = state === 'paused';
+
+  function setEnabled(isEnabled: boolean): void {
+    sync
+      .setPaused(!isEnabled)
+      .catch(() => showToast({ tone: 'danger', message: t('common.saveFailed') }));
+  }
+
+  return (
+    <Section
+      title={t('sync.backup.title')}
+      action={
+        isPaused ? undefined : { label: t('sync.backup.backUpNow'), onPress: sync.requestSync }
+      }
+    >
+      <ListGroup>
+        <ListRow {...APPEARANCE_BY_STATE[state]} {...texts} />
+        <SwitchRow
+          icon="sync-outline"
+          title={t('sync.backup.switch')}
+          subtitle={t(
+            services.isSyncSupported ? 'sync.backup.switchHint' : 'sync.backup.unsupportedHint',
+          )}
+          value={!isPaused}
+          disabled={!services.isSyncSupported}
+          onValueChange={setEnabled}
+        />
+        <ListRow
+          icon="git-compare-outline"
+          title={t('sync.review.title')}
+          subtitle={
+            count > 0
+              ? t('sync.review.needed', { count, value: formatInteger(count) })
+              : t('sync.review.nothing')
+          }
+          subtitleTone={count > 0 ? 'warning' : 'subtle'}
+          hasChevron
+          onPress={() => router.push('/review')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import { useReviewEntryCount } from '@/hooks/sync/useReview';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useFormatter } from '@/hooks/useFormatter';
+import { isRestorePending } from '@/services/sync/syncStatus';
+
+import { RestoreNotice } from './RestoreState';
+
+/** Shows the most urgent thing that Garage has to say about backup, if there is one. */
+export function SyncNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatter();
+  const status = useSyncStatus();
+  const count = useReviewEntryCount();
+
+  if (isRestorePending(status)) return <RestoreNotice />;
+  if (status.failure === 'updateRequired' || status.failure === 'storage') {
+    return (
+      <Notice
+        tone="warning"
+        title={t('sync.backup.stopped')}
+        message={t(`sync.failure.${status.failure}`)}
+      />
+    );
+  }
+  if (count === 0) return null;
+  return (
+    <Notice
+      icon="git-compare-outline"
+      title={t('sync.review.needed', { count, value: formatInteger(count) })}
+      message={t('sync.review.neededHint')}
+      action={{ label: t('sync.review.open'), onPress: () => router.push('/review') }}
+    />
+  );
+}
