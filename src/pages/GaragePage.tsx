@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyGarage } from '@/components/garage/EmptyGarage';
 import { VehicleList } from '@/components/garage/VehicleList';
 import { StaleOdometerPrompt } from '@/components/health/StaleOdometerPrompt';
+import { RestoreBoundary } from '@/components/sync/RestoreBoundary';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { type Action, IconButton, QueryBoundary, Screen } from '@/components/ui';
 import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
 import { useVehicleHealthSummaries } from '@/hooks/health/useVehicleHealth';
@@ -45,11 +47,19 @@ export function GaragePage(): ReactElement {
       <QueryBoundary query={query}>
         {(summaries) =>
           summaries.length === 0 ? (
-            <EmptyGarage />
+            <RestoreBoundary isReloading={query.isFetching}>
+              <SyncNotice />
+              <EmptyGarage />
+            </RestoreBoundary>
           ) : (
             <VehicleList
               summaries={summaries}
-              notices={<StaleOdometerPrompt summaries={summaries} />}
+              notices={
+                <>
+                  <SyncNotice />
+                  <StaleOdometerPrompt summaries={summaries} />
+                </>
+              }
             />
           )
         }

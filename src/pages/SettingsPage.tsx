@@ -5,6 +5,7 @@ import { ProSettingsSection } from '@/components/billing/ProSettingsSection';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AccountSummary } from '@/components/settings/AccountSummary';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
+import { BackupSettingsSection } from '@/components/sync/BackupSettingsSection';
 import { Screen } from '@/components/ui';
 
 export function SettingsPage(): ReactElement {
@@ -12,6 +13,7 @@ export function SettingsPage(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <AccountSummary />
+      <BackupSettingsSection />
       <ProSettingsSection />
       <PreferencesSection />
       <LegalLinks pages={['support', 'privacy', 'terms', 'about']} />

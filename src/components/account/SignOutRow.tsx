@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsyncedChangesNotice } from '@/components/sync/UnsyncedChangesNotice';
 import { ConfirmSheet, ListRow } from '@/components/ui';
 import { useSignOut } from '@/hooks/account/useSessions';
 
@@ -25,7 +26,9 @@ export function SignOutRow(): ReactElement {
         error={signOut.isError ? t('apiErrors.unexpected') : undefined}
         onConfirm={signOut.mutate}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <UnsyncedChangesNotice />
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/ui';
+import { Notice, ProgressBar } from '@/components/ui';
+import { useRestoreSummary } from '@/hooks/sync/useRestoreSummary';
 import { useReviewEntryCount } from '@/hooks/sync/useReview';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isRestorePending } from '@/services/sync/syncStatus';
-
-import { RestoreNotice } from './RestoreState';
+import { spacing } from '@/theme';
 
 /** Shows the most urgent thing that Garage has to say about backup, if there is one. */
 export function SyncNotice(): ReactElement | null {
@@ -37,3 +38,20 @@ export function SyncNotice(): ReactElement | null {
     />
   );
 }
+
+function RestoreNotice(): ReactElement {
+  const { progress, retryAction, ...summary } = useRestoreSummary();
+  return (
+    <Notice {...summary} action={retryAction}>
+      {progress !== null && (
+        <View style={styles.progress}>
+          <ProgressBar value={progress} label={summary.title} />
+        </View>
+      )}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { marginTop: spacing.sm },
+});

@@ -5,7 +5,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ChangeTopic, Database } from '@/db/database';
 import { readSyncState, updateSyncState } from '@/db/sync/syncState';
 
-import { completeExchange, prepareExchange } from './syncExchange';
+import {
+  completeExchange,
+  DEFAULT_LIMITS,
+  type ExchangeLimits,
+  prepareExchange,
+} from './syncExchange';
 import type { SendSyncRequest } from './syncProtocol';
 import { classifySyncFailure, type SyncStatus } from './syncStatus';
 
@@ -27,10 +32,18 @@ interface SyncEngineOptions {
   /** False keeps the engine paused. */
   isSupported: boolean;
   signal: AbortSignal;
+  limits?: ExchangeLimits;
 }
 
 export async function createSyncEngine(options: SyncEngineOptions): Promise<SyncEngine> {
-  const { database, sendRequest, defaultCurrency, isSupported, signal } = options;
+  const {
+    database,
+    sendRequest,
+    defaultCurrency,
+    isSupported,
+    signal,
+    limits = DEFAULT_LIMITS,
+  } = options;
   const { isPaused, isRestored, lastSyncedAt } = await database.read(readSyncState);
   const status = createStore<SyncStatus>(() => ({
     isPaused: isPaused || !isSupported,
@@ -48,7 +61,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   const canSync = (): boolean => !signal.aborted && !status.getState().isPaused;
 
   async function runExchange(): Promise<boolean> {
-    const exchange = await database.read(prepareExchange);
+    const exchange = await database.read((executor) => prepareExchange(executor, limits));
     const response = await sendRequest(exchange.request);
     if (signal.aborted) return true;
 

@@ -13,9 +13,16 @@ import { readSyncState, updateSyncState } from '@/db/sync/syncState';
 
 import { PROTOCOL_VERSION, type SyncRequest, type SyncResponse } from './syncProtocol';
 
+export interface ExchangeLimits extends BatchLimits {
+  pageSize: number;
+}
+
 /** The server accepts 500 changes and 5 MB. Smaller requests waste less when a connection drops. */
-const BATCH_LIMITS: BatchLimits = { maxEntryCount: 500, maxRowBytes: 1_000_000 };
-const PAGE_SIZE = 1000;
+export const DEFAULT_LIMITS: ExchangeLimits = {
+  maxEntryCount: 500,
+  maxRowBytes: 1_000_000,
+  pageSize: 1000,
+};
 
 /** A request, and the outbox entries that it carries. */
 export interface Exchange {
@@ -23,9 +30,12 @@ export interface Exchange {
   entries: OutboxEntry[];
 }
 
-export async function prepareExchange(executor: Executor): Promise<Exchange> {
+export async function prepareExchange(
+  executor: Executor,
+  { pageSize, ...batchLimits }: ExchangeLimits,
+): Promise<Exchange> {
   const { epoch, cursor } = await readSyncState(executor);
-  const entries = await readOutboxBatch(executor, BATCH_LIMITS);
+  const entries = await readOutboxBatch(executor, batchLimits);
   const changes = entries.map(({ type, baseRevision, row }) => ({
     type,
     id: row.id,
@@ -34,7 +44,7 @@ export async function prepareExchange(executor: Executor): Promise<Exchange> {
     row: { ...row },
   }));
   return {
-    request: { protocolVersion: PROTOCOL_VERSION, epoch, cursor, pageSize: PAGE_SIZE, changes },
+    request: { protocolVersion: PROTOCOL_VERSION, epoch, cursor, pageSize, changes },
     entries,
   };
 }

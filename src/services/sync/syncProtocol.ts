@@ -1,8 +1,8 @@
 import type { ApiClient } from '../api/apiClient';
-import type { components } from '../api/generated/schema';
+import type { ApiSchemas } from '../api/apiTypes';
 
-export type SyncRequest = components['schemas']['SyncRequestRequest'];
-export type SyncResponse = components['schemas']['SyncResponse'];
+export type SyncRequest = ApiSchemas['SyncRequestRequest'];
+export type SyncResponse = ApiSchemas['SyncResponse'];
 
 export const PROTOCOL_VERSION = 1;
 
