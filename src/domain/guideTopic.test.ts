@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { getGuideTopic } from './guideTopic';
+import { buildTrackedItem } from '../../dev/testing/trackedItems';
+import { getGuideTopic, getIntervalOrigin } from './guideTopic';
 
 it.each([
   ['spark_plugs', 'petrol', null, 'spark_plugs'],
@@ -12,4 +13,13 @@ it.each([
   ['tires', 'electric', null, 'tires'],
 ] as const)('maps %s on %s (%s) to the topic %s', (itemKey, powertrain, hybridFuel, topic) => {
   expect(getGuideTopic(itemKey, { powertrain, hybridFuel })).toBe(topic);
+});
+
+it.each([
+  [{}, 'default'],
+  [{ intervalDays: 180 }, 'owner'],
+  [{ key: 'custom' }, 'owner'],
+  [{ source: 'manufacturer' }, 'manual'],
+] as const)('maps oil with %j to the origin %s', (overrides, origin) => {
+  expect(getIntervalOrigin(buildTrackedItem(overrides), 'km')).toBe(origin);
 });

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup, Field, FormScreen, useDiscardConfirmation } from '@/components/ui';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
-import { listItemPresets } from '@/domain/itemPresets';
-import type { HealthItem } from '@/domain/model';
+import { buildBlankCustomItem, listItemPresets } from '@/domain/customItems';
 import { isItemNameUsed } from '@/hooks/health/itemFormSchema';
 import { useItemForm } from '@/hooks/health/useItemForm';
 import { useServices } from '@/hooks/useServices';
@@ -13,25 +12,12 @@ import { useServices } from '@/hooks/useServices';
 import { ItemFormFields } from './ItemFormFields';
 import { ItemFormFooter } from './ItemFormFooter';
 
-function buildBlankItem(id: string, vehicleId: string): HealthItem {
-  return {
-    id,
-    vehicleId,
-    key: id,
-    name: '',
-    intervalDistance: null,
-    intervalDays: null,
-    source: 'general',
-    initialDueDate: null,
-  };
-}
-
 /** The screen that adds a custom item. The Item Guide edits it afterwards. */
 export function CustomItemForm({ summary }: { summary: VehicleHealthSummary }): ReactElement {
   const { t } = useTranslation();
   const { createUuid } = useServices();
   const { vehicle, health } = summary;
-  const [blankItem] = useState(() => buildBlankItem(createUuid(), vehicle.id));
+  const [blankItem] = useState(() => buildBlankCustomItem(createUuid(), vehicle.id));
   const itemForm = useItemForm(blankItem, health.items, () => leaveForm());
   const { discardSheet, leaveForm } = useDiscardConfirmation(itemForm.hasChanges);
   const enteredName = useWatch({ control: itemForm.control, name: 'name' });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { listItemPresets } from './itemPresets';
+import { listItemPresets } from './customItems';
 
 it('offers a timing belt to a hybrid', () => {
   expect(listItemPresets('hybrid').map((preset) => preset.key)).toContain('timing_belt');

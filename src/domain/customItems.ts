@@ -1,5 +1,5 @@
 import { DAYS_PER_YEAR } from './generalGuidance';
-import type { DistanceUnit, Powertrain } from './model';
+import type { DistanceUnit, HealthItem, Powertrain } from './model';
 
 export type ItemPresetKey =
   | 'inspection'
@@ -40,4 +40,18 @@ export function listItemPresets(powertrain: Powertrain): ItemPreset[] {
   return ITEM_PRESETS.filter(
     (preset) => powertrain !== 'electric' || !COMBUSTION_PRESET_KEYS.includes(preset.key),
   );
+}
+
+/** The key of a custom item is its id. */
+export function buildBlankCustomItem(id: string, vehicleId: string): HealthItem {
+  return {
+    id,
+    vehicleId,
+    key: id,
+    name: '',
+    intervalDistance: null,
+    intervalDays: null,
+    source: 'general',
+    initialDueDate: null,
+  };
 }
