@@ -1,4 +1,5 @@
 import { listProbablyDueItems, type VehicleUsage } from './forecast';
+import { isOwned } from './garage';
 import type { ItemHealth } from './itemHealth';
 import type { CalendarDate, Vehicle } from './model';
 import { compareWorstFirst, listAttentionItems, type VehicleHealth } from './vehicleHealth';
@@ -20,7 +21,7 @@ function collectItems(
   selectItems: (state: VehicleState) => ItemHealth[],
 ): DueItem[] {
   return states
-    .filter(({ vehicle }) => vehicle.soldDate === null)
+    .filter(isOwned)
     .flatMap((state) => selectItems(state).map((item) => ({ vehicle: state.vehicle, item })))
     .sort((left, right) => compareWorstFirst(left.item, right.item));
 }

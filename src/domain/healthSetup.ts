@@ -1,6 +1,6 @@
 import { getMonth, getMonthStart, type CalendarMonth } from './calendarDate';
 import type { CalendarDate, ItemKey, ServiceRecord, Vehicle } from './model';
-import { estimateEdgeOdometer, type OdometerNeighbors } from './odometer';
+import { interpolateOdometer, type OdometerNeighbors } from './odometer';
 
 /** `original` and `bought_new` both date the items from the vehicle's first day, at odometer 0. */
 export type SetupKind = 'last_done' | 'original' | 'bought_new';
@@ -36,10 +36,10 @@ export function estimateSetupOdometer(
   { previous, next }: OdometerNeighbors,
 ): number | null {
   const date = getMonthStart(month);
-  if (previous !== null) return estimateEdgeOdometer(date, { previous, next });
   const modelYearStart = getModelYearStart(vehicle);
-  if (next === null || modelYearStart === null || modelYearStart > date) return null;
-  return estimateEdgeOdometer(date, { previous: { date: modelYearStart, value: 0 }, next });
+  const firstDay =
+    modelYearStart !== null && modelYearStart <= date ? { date: modelYearStart, value: 0 } : null;
+  return interpolateOdometer(date, { previous: previous ?? firstDay, next });
 }
 
 /** Builds a record without a cost. It is dated the first of `month`, so no reminder comes late. */

@@ -7,6 +7,7 @@ import { addDays } from '@/domain/calendarDate';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle, TEST_DATE } from '../../dev/testing/builders';
+import { failWrites } from '../../dev/testing/databaseFaults';
 import { seedCustomItem, seedItemSchedules } from '../../dev/testing/healthBuilders';
 import { startTestApp } from '../../dev/testing/testApp';
 
@@ -199,4 +200,16 @@ it('has no guide for an item that does not apply', async () => {
   await app.render(`/vehicles/${id}/items/oil`);
 
   expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+});
+
+it('keeps the input when the save fails', async () => {
+  const { app, openGuide } = await startWithVehicle();
+  await failWrites(app.database, 'health_items');
+  await openGuide('oil');
+
+  fireEvent.changeText(screen.getByLabelText('Distance'), '8000');
+  await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Distance')).toHaveDisplayValue('8000');
 });

@@ -82,7 +82,7 @@ it('copies the manufacturer schedule from a vehicle of the same model', async ()
 
   await userEvent.press(await screen.findByText('Copy intervals'));
   await userEvent.press(await screen.findByText('First Civic'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Copy intervals' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Replace intervals' }));
   await screen.findByText('Intervals copied');
 
   expect(await screen.findByText('Manufacturer schedule')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/form/DateField';
@@ -26,6 +26,7 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
     name: 'durationUnit',
     rules: { deps: 'durationCount' },
   });
+  const durationCount = useWatch({ control, name: 'durationCount' });
   const { field: isFromManual } = useController({ control, name: 'isFromManual' });
   return (
     <>
@@ -43,7 +44,9 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
           name="durationCount"
           label={t('health.form.time')}
           placeholder={t('health.form.notSet')}
-          suffix={t(`health.form.durationUnits.${durationUnit.value}`)}
+          suffix={t(`health.form.durationUnits.${durationUnit.value}`, {
+            count: Number(durationCount) || 0,
+          })}
         />
       </FieldRow>
       <SegmentedControl
@@ -58,15 +61,6 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
       <Text variant="caption" tone="subtle">
         {t('health.form.intervalHint')}
       </Text>
-      {hasInitialDueDate && (
-        <DateField
-          allowsFuture
-          control={control}
-          name="initialDueDate"
-          label={t('health.form.initialDueDate')}
-          hint={t('health.form.initialDueDateHint')}
-        />
-      )}
       <ListGroup>
         <OptionRow
           role="checkbox"
@@ -76,6 +70,15 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
           onPress={() => isFromManual.onChange(!isFromManual.value)}
         />
       </ListGroup>
+      {hasInitialDueDate && (
+        <DateField
+          allowsFuture
+          control={control}
+          name="initialDueDate"
+          label={t('health.form.initialDueDate')}
+          hint={t('health.form.initialDueDateHint')}
+        />
+      )}
     </>
   );
 }

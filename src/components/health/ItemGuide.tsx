@@ -17,6 +17,7 @@ import type { Stored } from '@/db/syncedRows';
 import { getGuideTopic, getIntervalOrigin } from '@/domain/guideTopic';
 import { evaluateItem, type TrackedItem } from '@/domain/itemHealth';
 import { isStandardItemKey } from '@/domain/model';
+import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { useItemForm } from '@/hooks/health/useItemForm';
 import { getItemName } from '@/i18n/healthPhrases';
 
@@ -36,6 +37,7 @@ interface ItemGuideProps {
 
 export function ItemGuide({ summary, item, onDelete }: ItemGuideProps): ReactElement {
   const { t } = useTranslation();
+  const phrases = useHealthPhrases();
   const showToast = useToast();
   const { vehicle, currentOdometer, health } = summary;
   const itemHealth = evaluateItem(item, currentOdometer, useCurrentDate());
@@ -54,7 +56,12 @@ export function ItemGuide({ summary, item, onDelete }: ItemGuideProps): ReactEle
       footer={itemForm.hasChanges && <ItemFormFooter itemForm={itemForm} hasCancelButton />}
     >
       <ItemStatusCard summary={summary} item={itemHealth} />
-      {isStandardItemKey(item.key) && <ItemAdvice topic={getGuideTopic(item.key, vehicle)} />}
+      {isStandardItemKey(item.key) && (
+        <ItemAdvice
+          topic={getGuideTopic(item.key, vehicle)}
+          intervalText={phrases.describeIntervals(item, vehicle.unit)}
+        />
+      )}
       <Section title={t('health.guide.interval')}>
         <Notice
           icon={item.source === 'manufacturer' ? 'book-outline' : undefined}

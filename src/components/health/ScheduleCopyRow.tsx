@@ -69,7 +69,7 @@ export function ScheduleCopyRow({
         isVisible={source !== null}
         title={t('health.copy.confirmTitle', { name: source?.vehicle.name ?? '' })}
         message={t('health.copy.confirmMessage', { name: summary.vehicle.name })}
-        confirmLabel={t('health.copy.all')}
+        confirmLabel={t('health.copy.confirm')}
         isLoading={copy.isPending}
         error={copy.isError ? t('common.saveFailed') : undefined}
         onConfirm={confirmCopy}

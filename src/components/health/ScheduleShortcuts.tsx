@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, MenuSheet } from '@/components/ui';
 import { getGeneralIntervals } from '@/domain/generalGuidance';
+import { getIntervalOrigin } from '@/domain/guideTopic';
 import { isStandardItemKey, type HealthItem, type Vehicle } from '@/domain/model';
 import { copySchedule, findCorrespondingItem, type ItemSchedule } from '@/domain/scheduleCopy';
 import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
@@ -14,7 +15,7 @@ interface ScheduleShortcutsProps {
   onSelect: (schedule: ItemSchedule) => void;
 }
 
-/** Offers the general guidance, and the item's intervals on the other vehicles. */
+/** Offers a reset to general guidance after an edit, and the item's intervals on the other vehicles. */
 export function ScheduleShortcuts({
   vehicle,
   item,
@@ -23,9 +24,10 @@ export function ScheduleShortcuts({
   const { t } = useTranslation();
   const phrases = useHealthPhrases();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const generalIntervals = isStandardItemKey(item.key)
-    ? getGeneralIntervals(item.key, vehicle.unit)
-    : null;
+  const generalIntervals =
+    isStandardItemKey(item.key) && getIntervalOrigin(item, vehicle.unit) !== 'default'
+      ? getGeneralIntervals(item.key, vehicle.unit)
+      : null;
   const copyActions = useOtherVehicleSummaries(vehicle.id).flatMap((other) => {
     const otherItem = findCorrespondingItem(item, other.health.items);
     if (otherItem === undefined) return [];

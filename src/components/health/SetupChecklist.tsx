@@ -42,11 +42,9 @@ export function SetupChecklist({ summary }: { summary: VehicleHealthSummary }): 
         key={item.id}
         {...rowProps}
         subtitle={phrases.describeRemaining(item, vehicle.unit)}
-        hasChevron
+        trailing={<StatusBadge status={status} variant="plain" />}
         onPress={() => router.push(`/records/${lastService.recordId}`)}
-      >
-        <StatusBadge status={status} variant="plain" />
-      </ListRow>
+      />
     );
   }
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
 import { findOdometerContext } from '@/db/odometer/odometerEntries';
+import { checkOdometerEntry } from '@/db/odometer/odometerWarnings';
 import { saveRecords } from '@/db/records/recordWrites';
 import { getMonthStart, type CalendarMonth } from '@/domain/calendarDate';
 import {
@@ -14,7 +15,7 @@ import {
   type SetupRequest,
 } from '@/domain/healthSetup';
 import type { Vehicle } from '@/domain/model';
-import { findOdometerWarning, type OdometerWarning } from '@/domain/odometer';
+import type { OdometerWarning } from '@/domain/odometer';
 
 import { allowBlank } from '../form/fieldSchemas';
 import { useFieldSchemas } from '../form/useFieldSchemas';
@@ -66,9 +67,7 @@ export function useSetupForm(
   const formSave = useFormSave<SetupInput, OdometerWarning>({
     async findWarning(executor, { month, odometer }) {
       if (odometer === null) return null;
-      const date = getMonthStart(month);
-      const context = await findOdometerContext(executor, { vehicleId, date });
-      return findOdometerWarning({ date, value: odometer }, context, vehicle.unit);
+      return checkOdometerEntry(executor, vehicle, { date: getMonthStart(month), value: odometer });
     },
     write(transaction, input) {
       const notes = t(`health.setup.notes.${request.kind}`);

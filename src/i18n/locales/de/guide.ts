@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const guide: Translation<'guide'> = {
   oil: {
-    when: 'Wechsle Öl und Ölfilter nach der Strecke oder der Zeit unten, je nachdem, was zuerst eintritt. Bei viel Kurzstrecke, Anhängerbetrieb, Leerlauf oder Staub lieber früher.',
+    when: 'Wechsle Öl und Ölfilter nach dieser Strecke oder Zeit, je nachdem, was zuerst eintritt. Bei viel Kurzstrecke, Anhängerbetrieb, Leerlauf oder Staub lieber früher.',
     why: 'Öl trennt die bewegten Teile im Motor und führt Wärme und Ruß ab. Es altert auch im Stand, und altes Öl bildet Schlamm, der den Motor zerstören kann.',
     signs:
       'Sinkender Stand am Peilstab oder Tickern nach dem Kaltstart. Leuchtet die rote Öldruckwarnung, halte an und stell den Motor ab.',
@@ -20,7 +20,7 @@ export const guide: Translation<'guide'> = {
       'Schleifen, das nach einigen kräftigen Bremsungen bleibt, Rostringe auf den Scheiben oder ein Rad, das heißer ist als die anderen.',
   },
   tires: {
-    when: 'Ersetze Reifen, wenn das Profil sich den Verschleißmarken nähert oder sie das Alter unten erreichen. Die letzten vier Ziffern der DOT-Nummer nennen Woche und Jahr der Herstellung.',
+    when: 'Ersetze Reifen, wenn das Profil sich den Verschleißmarken nähert oder sie dieses Alter erreichen. Die letzten vier Ziffern der DOT-Nummer nennen Woche und Jahr der Herstellung.',
     why: 'Flaches Profil verdrängt kaum Wasser, daher lässt die Haftung bei Nässe lange vor dem gesetzlichen Minimum nach. Gummi wird außerdem mit den Jahren hart und rissig.',
     signs:
       'Risse, Beulen, ungleichmäßiger Abrieb, Vibrationen bei hohem Tempo oder ständiger Druckverlust.',
@@ -43,23 +43,23 @@ export const guide: Translation<'guide'> = {
       'Poltern auf Unebenheiten, Nachschwingen nach Bodenwellen, schwammige Lenkung oder Öl am Stoßdämpfer.',
   },
   air_filter: {
-    when: 'Wechsle den Motorluftfilter nach der Strecke oder der Zeit unten, auf staubigen Straßen früher. Der Innenraumfilter ist ein eigenes Teil.',
+    when: 'Wechsle den Motorluftfilter nach dieser Strecke oder Zeit, auf staubigen Straßen früher. Der Innenraumfilter ist ein eigenes Teil.',
     why: 'Er hält Schmutz vom Motor fern. Ein verstopfter Filter kostet Leistung, ein gerissener lässt Staub durch, der die Zylinder verschleißt.',
     signs: 'Zähe Beschleunigung oder Filterfalten, die dunkel, feucht oder voller Laub sind.',
   },
   electric_air_filter: {
-    when: 'Ein Elektroauto hat keinen Motorluftfilter. Nutze diesen Punkt für den Innenraumfilter und wechsle ihn nach der Strecke oder der Zeit unten, bei schlechter Luft früher.',
+    when: 'Ein Elektroauto hat keinen Motorluftfilter. Nutze diesen Punkt für den Innenraumfilter und wechsle ihn nach dieser Strecke oder Zeit, bei schlechter Luft früher.',
     why: 'Er hält Staub und Pollen aus dem Innenraum fern. Ist er verstopft, arbeitet das Gebläse schwerer und die Scheiben werden langsamer frei.',
     signs: 'Schwacher Luftstrom, muffiger Geruch oder schnell beschlagende Scheiben.',
   },
   coolant: {
-    when: 'Wechsle das Kühlmittel nach der Zeit unten und nimm die Sorte aus deinem Handbuch. Prüfe ab und zu den Stand und öffne den Deckel nur, wenn alles kalt ist.',
+    when: 'Wechsle das Kühlmittel nach dieser Zeit und nimm die Sorte aus deinem Handbuch. Prüfe ab und zu den Stand und öffne den Deckel nur, wenn alles kalt ist.',
     why: 'Kühlmittel führt Wärme ab und schützt vor Frost und Korrosion. Seine Zusätze verbrauchen sich, danach greift Korrosion Pumpe und Kühler an.',
     signs:
       'Sinkender Stand, süßlicher Geruch oder rostige Flüssigkeit. Leuchtet die Temperaturwarnung, halte an und lass das Auto abkühlen.',
   },
   spark_plugs: {
-    when: 'Wechsle alle Zündkerzen zusammen nach der Strecke unten. Iridium- und Platinkerzen halten oft länger, Nickelkerzen kürzer. Sieh nach, welche du hast.',
+    when: 'Wechsle alle Zündkerzen zusammen nach dieser Strecke. Iridium- und Platinkerzen halten oft länger, Nickelkerzen kürzer. Sieh nach, welche du hast.',
     why: 'Mit dem Verschleiß wächst der Elektrodenabstand, bis die Zündung aussetzt. Das kostet Kraftstoff, belastet die Zündspulen und kann den Katalysator überhitzen.',
     signs:
       'Unruhiger Leerlauf, Ruckeln oder schlechtes Anspringen. Eine blinkende Motorleuchte bedeutet meist Zündaussetzer: Geh vom Gas und lass es sofort prüfen.',

@@ -124,7 +124,14 @@ export const health: Translation<'health'> = {
     time: 'Zeit',
     notSet: 'Keine',
     durationUnit: 'Zeiteinheit',
-    durationUnits: { days: 'Tage', months: 'Monate', years: 'Jahre' },
+    durationUnits: {
+      days_one: 'Tag',
+      days_other: 'Tage',
+      months_one: 'Monat',
+      months_other: 'Monate',
+      years_one: 'Jahr',
+      years_other: 'Jahre',
+    },
     durationUnitOptions: { days: 'Tage', months: 'Monate', years: 'Jahre' },
     timeTooLong: 'Gib höchstens {{limit}} Jahre ein',
     intervalHint: 'Es gilt, was zuerst eintritt. Lass beides leer, um nur einen Verlauf zu führen.',
@@ -143,6 +150,7 @@ export const health: Translation<'health'> = {
     confirmTitle: 'Von {{name}} übernehmen?',
     confirmMessage:
       'Das ersetzt die Intervalle von {{name}} und ergänzt fehlende eigene Punkte. Deine Einträge bleiben, wie sie sind. „Aus meinem Handbuch“ wird nur zwischen Fahrzeugen desselben Modells übernommen.',
+    confirm: 'Intervalle ersetzen',
     done: 'Intervalle übernommen',
   },
   custom: {
@@ -173,7 +181,7 @@ export const health: Translation<'health'> = {
       'Sag ungefähr, wann jeder Punkt zuletzt dran war, und lass aus, was du nicht weißt. Jede Antwort wird als Eintrag ohne Kosten gespeichert.',
     section: 'Punkt für Punkt',
     boughtNew: 'Neu gekauft',
-    boughtNewHint: 'Alles, was unten offen ist, ist noch original',
+    boughtNewHint: 'Alle offenen Punkte sind original',
     action: { last_done: 'Zuletzt …', original: 'Noch original' },
     question: {
       last_done: 'Wann war das zuletzt dran? Der Monat genügt.',

@@ -1,6 +1,6 @@
 export const guide = {
   oil: {
-    when: 'Change the oil and its filter at the distance or the time below, whichever comes first. Go earlier if you mostly make short trips, tow, idle a lot or drive in dust.',
+    when: 'Change the oil and its filter at this distance or age, whichever comes first. Go earlier if you mostly make short trips, tow, idle a lot or drive in dust.',
     why: 'Oil keeps the engine’s moving parts apart and carries away heat and soot. It breaks down even in a parked car, and old oil leaves sludge that can ruin the engine.',
     signs:
       'A falling level on the dipstick, or ticking after a cold start. If the red oil pressure light comes on, stop and switch the engine off.',
@@ -18,7 +18,7 @@ export const guide = {
       'Scraping that doesn’t stop after a few firm stops, rusty bands on the discs, or one wheel hotter than the others.',
   },
   tires: {
-    when: 'Replace tires when the tread nears the wear bars, or when they reach the age below. The last four digits of the DOT code on the sidewall are the week and year they were made.',
+    when: 'Replace tires when the tread nears the wear bars, or when they reach this age. The last four digits of the DOT code on the sidewall are the week and year they were made.',
     why: 'Shallow tread can’t clear water, so wet grip fades well before the legal minimum. Rubber also hardens and cracks with age, however little you drive.',
     signs: 'Cracks, bulges, uneven wear, vibration at speed, or a tire that keeps losing pressure.',
   },
@@ -39,23 +39,23 @@ export const guide = {
     signs: 'Knocking over bumps, bouncing after a dip, vague steering, or oil on a shock absorber.',
   },
   air_filter: {
-    when: 'Replace the engine’s air filter at the distance or the time below, and sooner if you drive on dusty roads. The cabin filter is a separate part.',
+    when: 'Replace the engine’s air filter at this distance or age, and sooner if you drive on dusty roads. The cabin filter is a separate part.',
     why: 'It keeps grit out of the engine. A clogged filter costs power, and a torn one lets in dust that wears the cylinders.',
     signs: 'Sluggish acceleration, or pleats that are dark, damp or full of leaves.',
   },
   electric_air_filter: {
-    when: 'An electric car has no engine air filter, so use this item for the cabin filter. Replace it at the distance or the time below, and sooner in dusty or polluted air.',
+    when: 'An electric car has no engine air filter, so use this item for the cabin filter. Replace it at this distance or age, and sooner in dusty or polluted air.',
     why: 'It keeps dust and pollen out of the cabin. When it clogs, the fan works harder and the windows take longer to clear.',
     signs: 'Weak airflow, a musty smell, or windows that fog easily.',
   },
   coolant: {
-    when: 'Replace the coolant at the age below, with the type that your manual names. Check the level now and then, and only open the cap when the system is cold.',
+    when: 'Replace the coolant at this age, with the type that your manual names. Check the level now and then, and only open the cap when the system is cold.',
     why: 'Coolant carries heat away, resists freezing and protects against corrosion. Its additives run out with time, and corrosion then attacks the pump and radiator.',
     signs:
       'A falling level, a sweet smell, or rusty fluid. If the temperature warning comes on, stop and let the car cool.',
   },
   spark_plugs: {
-    when: 'Replace the plugs as a set at the distance below. Iridium and platinum plugs often last longer and nickel ones less, so check which type you have.',
+    when: 'Replace the plugs as a set at this distance. Iridium and platinum plugs often last longer and nickel ones less, so check which type you have.',
     why: 'The gap widens as a plug wears, until it misfires. That wastes fuel, strains the ignition coils and can overheat the catalytic converter.',
     signs:
       'Rough idling, hesitation, or hard starting. A flashing engine light usually means a misfire: ease off and have it checked right away.',

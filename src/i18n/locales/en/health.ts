@@ -116,10 +116,17 @@ export const health = {
     time: 'Time',
     notSet: 'Not set',
     durationUnit: 'Unit of time',
-    durationUnits: { days: 'days', months: 'months', years: 'years' },
+    durationUnits: {
+      days_one: 'day',
+      days_other: 'days',
+      months_one: 'month',
+      months_other: 'months',
+      years_one: 'year',
+      years_other: 'years',
+    },
     durationUnitOptions: { days: 'Days', months: 'Months', years: 'Years' },
     timeTooLong: 'Enter at most {{limit}} years',
-    intervalHint: 'Whichever comes first. Leave both empty to keep only a timeline.',
+    intervalHint: 'Whichever comes first. Leave both empty for just a timeline.',
     initialDueDate: 'Next due date (optional)',
     initialDueDateHint: 'From a sticker or a letter. It counts until you log this item.',
     fromManual: 'From my manual',
@@ -135,6 +142,7 @@ export const health = {
     confirmTitle: 'Copy from {{name}}?',
     confirmMessage:
       'This replaces the intervals of {{name}} and adds the own items that it lacks. Your records stay as they are. “From my manual” carries over only between vehicles of the same model.',
+    confirm: 'Replace intervals',
     done: 'Intervals copied',
   },
   custom: {
@@ -165,7 +173,7 @@ export const health = {
       'Say roughly when each item was last done, and skip what you don’t know. Each answer is saved as a record with no cost.',
     section: 'One by one',
     boughtNew: 'Bought new',
-    boughtNewHint: 'Everything not answered below is still original',
+    boughtNewHint: 'All open items are still original',
     action: { last_done: 'Last done…', original: 'Still original' },
     question: {
       last_done: 'When was this last done? A month is enough.',
@@ -182,7 +190,7 @@ export const health = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
     odometer: 'Odometer at that time',
-    odometerHint: 'A rough figure is fine. Without one, the distance left stays unknown.',
+    odometerHint: 'Roughly is fine. It is needed to count the distance.',
     useEstimate: 'Use estimate: {{distance}}',
   },
   timeline: {
