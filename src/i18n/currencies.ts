@@ -1,4 +1,5 @@
 import { data as isoCurrencies } from 'currency-codes';
+import { upperFirst } from 'es-toolkit';
 
 import { normalizeSearchText } from '@/domain/searchText';
 
@@ -20,7 +21,7 @@ function getCurrencyName(code: string, language: string): string {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
-  return format.format(1).replace('1', '').trim();
+  return upperFirst(format.format(1).replace('1', '').trim());
 }
 
 /** Returns the currencies in the order of their codes, with names in `language`. */
@@ -41,7 +42,7 @@ export function searchCurrencies(
   query: string,
   currentCode: string,
 ): Currency[] {
-  const term = normalizeSearchText(query.trim());
+  const term = normalizeSearchText(query);
   const getRank = ({ code }: Currency): number =>
     2 * Number(code === term.toUpperCase()) + Number(code === currentCode);
   return currencies

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Notice, useToast } from '@/components/ui';
+import { Button, Notice, Text, useToast } from '@/components/ui';
 import { useCodeRequest } from '@/hooks/account/useCodeRequest';
 import { useCountdown } from '@/hooks/account/useCountdown';
 import { describeApiError } from '@/i18n/apiErrorPhrases';
+import { spacing } from '@/theme';
 
 const COOLDOWN_SECONDS = 30;
 
@@ -19,7 +21,6 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
   const showToast = useToast();
   const codeRequest = useCodeRequest();
   const { remainingSeconds, restart } = useCountdown(COOLDOWN_SECONDS);
-  const isCoolingDown = remainingSeconds > 0;
 
   function handleSent(): void {
     restart();
@@ -27,16 +28,18 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
     showToast({ message: t('signIn.code.resent') });
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="secondary" tone="subtle" align="center" style={styles.cooldown}>
+        {t('signIn.code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <>
       <Button
         variant="text"
-        label={
-          isCoolingDown
-            ? t('signIn.code.resendIn', { seconds: remainingSeconds })
-            : t('signIn.code.resend')
-        }
-        disabled={isCoolingDown}
+        label={t('signIn.code.resend')}
         isLoading={codeRequest.isPending}
         onPress={() => codeRequest.mutate(email, { onSuccess: handleSent })}
       />
@@ -46,3 +49,7 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cooldown: { paddingVertical: spacing.md },
+});

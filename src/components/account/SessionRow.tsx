@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, ListRow, useToast } from '@/components/ui';
+import { useCurrentDate } from '@/contexts/CurrentDateContext';
+import { toCalendarDate } from '@/domain/calendarDate';
 import { useSessionRevocation } from '@/hooks/account/useSessions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeApiError } from '@/i18n/apiErrorPhrases';
@@ -10,6 +12,7 @@ import type { DeviceSession } from '@/services/api/accountApi';
 export function SessionRow({ session }: { session: DeviceSession }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const currentDate = useCurrentDate();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = session.deviceName || t('account.sessions.unnamed');
@@ -40,7 +43,10 @@ export function SessionRow({ session }: { session: DeviceSession }): ReactElemen
         iconTone="subtle"
         title={name}
         subtitle={t('account.sessions.lastUsed', {
-          time: formatter.formatDateTime(session.lastUsedAt),
+          date: formatter.formatShortDate(
+            toCalendarDate(new Date(session.lastUsedAt)),
+            currentDate,
+          ),
         })}
         action={
           <Button

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -42,7 +42,20 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, [isClosing]);
 
-  return visibleProps && <SheetPanel {...visibleProps} isVisible={isVisible} />;
+  return (
+    visibleProps && (
+      <>
+        <KeyboardDismissal />
+        <SheetPanel {...visibleProps} isVisible={isVisible} />
+      </>
+    )
+  );
+}
+
+/** Precedes the panel, so that it runs before a field in the sheet takes the focus. */
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
 }
 
 function SheetPanel({ isVisible, title, onClose, children }: BottomSheetProps): ReactElement {

@@ -5,6 +5,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { spacing } from '@/theme';
 
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListItemProps extends Pick<
   ViewProps,
@@ -25,9 +26,11 @@ export function ListItem({
   ...props
 }: ListItemProps): ReactElement {
   const { colors } = useTheme();
-  const contentStyle = [styles.content, action ? styles.contentBeforeAction : null, style];
+  const isTextLarge = useIsTextLarge();
+  const hasSideAction = Boolean(action) && !isTextLarge;
+  const contentStyle = [styles.content, hasSideAction && styles.contentBeforeAction, style];
   return (
-    <View style={[styles.item, { borderColor: colors.outline }]}>
+    <View style={[styles.item, hasSideAction && styles.row, { borderColor: colors.outline }]}>
       {onPress ? (
         <Touchable
           onPress={onPress}
@@ -39,15 +42,17 @@ export function ListItem({
       ) : (
         <View style={contentStyle} {...props} />
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={hasSideAction ? styles.sideAction : styles.bottomAction}>{action}</View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', borderTopWidth: 1 },
+  item: { borderTopWidth: 1 },
+  row: { flexDirection: 'row' },
   content: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -55,6 +60,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  contentBeforeAction: { paddingRight: spacing.sm },
-  action: { maxWidth: '45%', justifyContent: 'center', paddingRight: spacing.lg },
+  contentBeforeAction: { flex: 1, paddingRight: spacing.sm },
+  bottomAction: {
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  sideAction: { maxWidth: '45%', justifyContent: 'center', paddingRight: spacing.lg },
 });

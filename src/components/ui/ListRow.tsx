@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListItem, type ListItemProps } from './ListItem';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListRowProps extends ListItemProps {
   title: string;
@@ -41,11 +42,12 @@ export function ListRow({
   children,
   ...props
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <ListItem {...props}>
       {icon && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.columns}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, isTextLarge && styles.fullWidthLabels]}>
           <Text weight="medium" tone={titleTone} numberOfLines={titleLineCount}>
             {title}
           </Text>
@@ -83,5 +85,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  fullWidthLabels: { flexBasis: '100%' },
   value: { maxWidth: '100%' },
 });

@@ -37,3 +37,4 @@ export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useDiscardConfirmation } from './useDiscardConfirmation';
+export { useIsTextLarge } from './useIsTextLarge';

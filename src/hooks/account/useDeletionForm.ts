@@ -6,13 +6,13 @@ import { useConfirmedForm, type ConfirmedForm } from './useConfirmedForm';
 
 /** `onDeleted` is told whether the account's data was also erased from this phone. */
 export function useDeletionForm(onDeleted: (isErased: boolean) => void): ConfirmedForm {
-  const { api } = useAccount();
+  const account = useAccount();
   const { session } = useRuntime();
   return useConfirmedForm({
     hasNewPassword: false,
     async onSubmit(confirmation) {
-      await deleteAccount(api, confirmation);
-      await session.signOutAndErase().then(
+      await deleteAccount(account.api, confirmation);
+      await session.signOutAndErase(account).then(
         () => onDeleted(true),
         () => onDeleted(false),
       );

@@ -1,20 +1,12 @@
 import type { ApiClient } from './apiClient';
-import type { User } from './apiTypes';
+import type { ApiSchemas, User } from './apiTypes';
 
 export type Profile = Pick<User, 'displayName' | 'phoneNumber' | 'homeRegion'>;
 
 /** Proof of identity for a sensitive change: the current password or a fresh code. */
-export interface Confirmation {
-  currentPassword?: string;
-  code?: string;
-}
+export type Confirmation = ApiSchemas['ConfirmationRequest'];
 
-export interface DeviceSession {
-  id: string;
-  deviceName: string;
-  isCurrent: boolean;
-  lastUsedAt: string;
-}
+export type DeviceSession = ApiSchemas['Session'];
 
 export async function fetchUser(api: ApiClient): Promise<User> {
   return (await api.get<User>('/account')).data;

@@ -27,7 +27,7 @@ export const account: Translation<'account'> = {
     hint: 'Ein abgemeldetes Handy hat keinen Zugriff mehr auf deine Sicherung. Das Serviceheft darauf bleibt erhalten und liegt hinter der Anmeldung, sobald das Handy online geht.',
     unnamed: 'Unbenanntes Handy',
     current: 'Dieses Handy',
-    lastUsed: 'Zuletzt aktiv: {{time}}',
+    lastUsed: 'Zuletzt aktiv: {{date}}',
     signOutLabel: '{{name}} abmelden',
     confirmTitle: '{{name}} abmelden?',
     confirmMessage:

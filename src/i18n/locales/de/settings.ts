@@ -7,7 +7,7 @@ export const settings: Translation<'settings'> = {
   followPhone: 'System',
   currency: {
     title: 'Währung',
-    search: 'Nach Name oder Code suchen',
+    search: 'Name oder Code',
     noResults: 'Keine Währung gefunden',
     noResultsHint: 'Versuch es mit dem Code aus drei Buchstaben, etwa EUR.',
     confirmTitle: 'Zu {{currency}} wechseln?',

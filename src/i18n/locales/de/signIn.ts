@@ -40,7 +40,7 @@ export const signIn: Translation<'signIn'> = {
     label: 'Code',
     incomplete: 'Gib alle sechs Ziffern ein',
     resend: 'Neuen Code senden',
-    resendIn: 'Neuen Code senden in {{seconds}} s',
+    resendIn: 'In {{seconds}} s kannst du einen neuen Code anfordern',
     resent: 'Ein neuer Code ist unterwegs',
   },
   reset: {

@@ -25,7 +25,7 @@ export const account = {
     hint: 'Signing out a phone cuts it off from your backup. The log already on it stays there, behind the sign-in screen once that phone goes online.',
     unnamed: 'Unnamed phone',
     current: 'This phone',
-    lastUsed: 'Last active {{time}}',
+    lastUsed: 'Last active {{date}}',
     signOutLabel: 'Sign out {{name}}',
     confirmTitle: 'Sign out {{name}}?',
     confirmMessage: 'It stops backing up and receiving changes until someone signs in on it again.',

@@ -5,7 +5,7 @@ export const settings = {
   followPhone: 'System',
   currency: {
     title: 'Currency',
-    search: 'Search by name, code or country',
+    search: 'Name, code or country',
     noResults: 'No currency found',
     noResultsHint: 'Try its three-letter code, such as EUR.',
     confirmTitle: 'Switch to {{currency}}?',

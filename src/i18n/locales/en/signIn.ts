@@ -38,7 +38,7 @@ export const signIn = {
     label: 'Code',
     incomplete: 'Enter all six digits',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'A new code is on its way',
   },
   reset: {
