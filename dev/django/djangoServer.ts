@@ -19,6 +19,7 @@ import {
 } from './serverCommands';
 
 export interface DjangoServer extends ApiServer {
+  databaseUrl: string;
   /** Runs `manage.py` on this server's database. */
   runManagementCommand(commandArguments: string[]): Promise<void>;
 }
@@ -69,6 +70,7 @@ export async function startDjangoServer(overrides: Environment = {}): Promise<Dj
 
   const server: DjangoServer = {
     url,
+    databaseUrl: environment.DATABASE_URL,
     receiveCode: (email) =>
       retry(async () => {
         const code = listMailedCodes(mailDirectory, email).find(
