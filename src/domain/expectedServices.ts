@@ -20,7 +20,7 @@ export interface ServiceProjection {
 
 export interface ExpectedService extends ServiceProjection {
   /** Null when the owner never paid for the item. */
-  price: { bill: ItemBill; eachMinor: number; totalMinor: number } | null;
+  price: { bill: ItemBill; totalMinor: number } | null;
 }
 
 const HORIZON_MONTH_COUNT = 12;
@@ -80,5 +80,5 @@ export function priceService(
   if (bill === null) return { ...projection, price: null };
   const eachMinor = Math.round(bill.totalMinor / bill.itemCount);
   const totalMinor = eachMinor * projection.occurrenceCount;
-  return { ...projection, price: { bill, eachMinor, totalMinor } };
+  return { ...projection, price: { bill, totalMinor } };
 }

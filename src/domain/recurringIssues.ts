@@ -17,7 +17,7 @@ export type IssueSubject =
 export interface RecurringIssue {
   subject: IssueSubject;
   recordCount: number;
-  /** The sum of the records' totals, so issues that share a record overlap. */
+  /** The cost of a part's own lines, or the totals of a category's or item's records. */
   spendMinor: number;
 }
 

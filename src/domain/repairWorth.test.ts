@@ -1,6 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
 
-import { assessAgainstReplacement, assessCostTrend, type BilledSpend } from './repairWorth';
+import {
+  assessAgainstReplacement,
+  assessCostTrend,
+  roundRatio,
+  type BilledSpend,
+} from './repairWorth';
 
 function createSpend(spendMinor: number, largestBillMinor = 1): BilledSpend {
   const largestBill = { recordId: 'largest', date: '2026-03-03', totalMinor: largestBillMinor };
@@ -92,5 +97,25 @@ describe('assessCostTrend, after 2,000.00 over 20,000 miles or 0.10 a mile', () 
   it('gives no verdict when the odometer has not moved', () => {
     const recent = { ...createSpend(1000_00), distance: 0 };
     expect(assessCostTrend(recent, EARLIER)).toEqual({ basis: 'none', missingInput: 'distance' });
+  });
+});
+
+describe('roundRatio', () => {
+  it.each([
+    [1228_18, 0.26],
+    [2399_99, 0.49],
+    [2400_00, 0.5],
+    [4800_01, 1.01],
+  ])('shows %d minor units against 4,800.00 as %d', (spendMinor, expected) => {
+    expect(roundRatio(assessAgainstReplacement(createSpend(spendMinor), 400_00))).toBe(expected);
+  });
+
+  it('keeps a steady ratio of 1.499 below 1.5', () => {
+    const assessment = assessCostTrend(
+      { ...createSpend(1499_00), distance: 10_000 },
+      { ...createSpend(1000_00), distance: 10_000 },
+    );
+    assert(assessment.basis === 'trend');
+    expect(roundRatio(assessment)).toBe(1.49);
   });
 });

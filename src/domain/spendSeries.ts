@@ -8,7 +8,6 @@ import {
   getYear,
   listMonths,
 } from './calendarDate';
-import { sumAmounts } from './money';
 import type { CalendarDate, RecordCategory } from './model';
 import type { DateRange } from './period';
 
@@ -50,8 +49,8 @@ const MAX_DAILY_POINT_COUNT = 200;
 
 export function sumSpend(totals: SpendTotal[]): SpendTotal {
   return {
-    spendMinor: sumAmounts(totals.map((total) => total.spendMinor)),
-    repairSpendMinor: sumAmounts(totals.map((total) => total.repairSpendMinor)),
+    spendMinor: sumBy(totals, (total) => total.spendMinor),
+    repairSpendMinor: sumBy(totals, (total) => total.repairSpendMinor),
     recordCount: sumBy(totals, (total) => total.recordCount),
   };
 }

@@ -8,7 +8,7 @@ import { ComparisonList } from '@/components/compare/ComparisonList';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { EmptyState, QueryBoundary, Screen } from '@/components/ui';
 import { MIN_COMPARED_VEHICLE_COUNT } from '@/domain/comparison';
-import { LAST_12_MONTHS } from '@/domain/period';
+import { ALL_TIME } from '@/domain/period';
 import { useComparedVehicles } from '@/hooks/analytics/useAnalyticsQueries';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -24,7 +24,7 @@ export function ComparePage(): ReactElement {
 function CompareScreen() {
   const { t } = useTranslation();
   const [unit] = useSetting('distanceUnit');
-  const [period, setPeriod] = useState(LAST_12_MONTHS);
+  const [period, setPeriod] = useState(ALL_TIME);
   const query = useComparedVehicles(period, unit);
 
   return (

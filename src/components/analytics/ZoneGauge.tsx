@@ -15,7 +15,6 @@ interface ZoneGaugeProps {
 
 const MARKER_SIZE = 16;
 const BAR_HEIGHT = 6;
-const INACTIVE_OPACITY = 0.45;
 
 /** Hidden from screen readers, because the text beside it states the verdict and the figure. */
 export function ZoneGauge({ zones, fraction }: ZoneGaugeProps): ReactElement {
@@ -24,13 +23,7 @@ export function ZoneGauge({ zones, fraction }: ZoneGaugeProps): ReactElement {
     <View aria-hidden style={styles.gauge}>
       {zones.map(({ label, tone, isActive }) => (
         <View key={label} style={styles.zone}>
-          <View
-            style={[
-              styles.bar,
-              { backgroundColor: getToneColors(colors, tone).foreground },
-              !isActive && { opacity: INACTIVE_OPACITY },
-            ]}
-          />
+          <View style={[styles.bar, { backgroundColor: getToneColors(colors, tone).foreground }]} />
           <Text
             variant="caption"
             tone={isActive ? 'default' : 'subtle'}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Text, Touchable } from '@/components/ui';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -21,7 +20,6 @@ const ONE_PERCENT = 0.01;
 export function ShareRow(props: ShareRowProps): ReactElement {
   const { label, spendMinor, totalMinor, color, onPress } = props;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatMoney, formatPercent } = useFormatter();
   const share = totalMinor === 0 ? 0 : spendMinor / totalMinor;
   const isBelowOnePercent = share > 0 && share < ONE_PERCENT;
@@ -31,7 +29,6 @@ export function ShareRow(props: ShareRowProps): ReactElement {
       accessibilityHint={t('statistics.opensHistory')}
       onPress={onPress}
       style={styles.row}
-      pressedStyle={{ backgroundColor: colors.surfaceRaised }}
     >
       <View style={styles.labels}>
         <Text variant="label" style={styles.name}>
@@ -56,7 +53,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     gap: 6,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.lg,
   },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },

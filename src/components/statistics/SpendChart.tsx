@@ -59,7 +59,7 @@ export function SpendChart(props: SpendChartProps): ReactElement | null {
     formattedCount: formatter.formatInteger(recordCount),
   });
   const openRecords = (): void => openHistory({ vehicleId, range: bucket });
-  const otherColor = separatesRepairs ? colors.series[1] : colors.primaryText;
+  const otherColor = separatesRepairs ? colors.series[4] : colors.primaryText;
 
   return (
     <>

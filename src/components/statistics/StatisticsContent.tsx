@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PeriodPicker } from '@/components/period/PeriodPicker';
-import { Card, EmptyState, Section, Stat, StatRow } from '@/components/ui';
+import { Card, EmptyState, Section, Stat, StatRow, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Statistics } from '@/db/analytics/statistics';
 import type { RecordCategory } from '@/domain/model';
@@ -34,7 +34,7 @@ const CATEGORY_SERIES_INDEXES = {
 
 export function StatisticsContent(props: StatisticsContentProps): ReactElement {
   const { statistics, period, onPeriodChange } = props;
-  const { request, total, series, categories, vehicles } = statistics;
+  const { request, total, distance, rateMinor, series, categories, vehicles } = statistics;
   const { vehicleId, range, unit } = request;
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -56,7 +56,6 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
   }
 
   const garageSpendMinor = sumSpend(vehicles).spendMinor;
-  const isInScope = (id: string): boolean => vehicleId === undefined || id === vehicleId;
   return (
     <>
       <PeriodPicker value={period} onChange={onPeriodChange} />
@@ -69,17 +68,19 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
         <StatRow>
           <Stat
             label={t('statistics.distance')}
-            value={formatter.formatDistance(statistics.distance, unit)}
+            value={distance === 0 ? '—' : formatter.formatDistance(distance, unit)}
           />
-          <Stat
-            label={t(`statistics.costPer.${unit}`)}
-            value={formatter.formatRate(statistics.rateMinor)}
-          />
+          <Stat label={t(`statistics.costPer.${unit}`)} value={formatter.formatRate(rateMinor)} />
           <Stat
             label={t('statistics.records')}
             value={formatter.formatInteger(total.recordCount)}
           />
         </StatRow>
+        {rateMinor === null && total.recordCount > 0 && (
+          <Text variant="caption" tone="subtle">
+            {t('statistics.noDistance')}
+          </Text>
+        )}
       </Card>
       {total.recordCount === 0 ? (
         <EmptyState
@@ -123,7 +124,7 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
                   label={vehicle.name}
                   spendMinor={vehicle.spendMinor}
                   totalMinor={garageSpendMinor}
-                  color={isInScope(vehicle.vehicleId) ? colors.series[0] : colors.textSubtle}
+                  color={colors.series[0]}
                   onPress={() => openHistory({ vehicleId: vehicle.vehicleId, range })}
                 />
               )}
@@ -145,5 +146,5 @@ function ShareSection(props: { title: string; detail?: string; children: ReactNo
 }
 
 const styles = StyleSheet.create({
-  shares: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  shares: { gap: 0, paddingHorizontal: 0, paddingTop: spacing.md, paddingBottom: 0 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, ListItem, Text } from '@/components/ui';
+import { spacing } from '@/theme';
 
 interface TruncatedListProps<Item> {
   items: Item[];
@@ -34,5 +35,5 @@ export function TruncatedList<Item>({ items, renderItem }: TruncatedListProps<It
 }
 
 const styles = StyleSheet.create({
-  toggle: { justifyContent: 'center', gap: 4 },
+  toggle: { justifyContent: 'center', gap: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { and, count, eq, exists, gte, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, countDistinct, eq, exists, gte, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { getTrailingRange } from '@/domain/costTrend';
 import type { CalendarDate } from '@/domain/model';
@@ -88,29 +88,21 @@ async function listRecurringParts(
   executor: Executor,
   scope: IssueScope,
 ): Promise<RecurringIssue[]> {
-  // One row per record and part, since a record may list the same part on several lines.
-  const repairParts = executor
+  // A record may list the same part on several lines.
+  const recordCount = countDistinct(recordParts.recordId);
+  const rows = await executor
     .select({
       key: recordParts.normalizedName,
-      name: recordParts.name,
-      totalMinor: serviceRecords.totalMinor,
+      name: sql<string>`min(${recordParts.name})`,
+      recordCount,
+      spendMinor: sql<number>`sum(${recordParts.costMinor} * ${recordParts.quantity})`,
     })
     .from(vehicles)
     .crossJoin(serviceRecords)
     .crossJoin(recordParts)
     .where(and(matchRepairs(scope, 'part'), eq(recordParts.recordId, serviceRecords.id)))
-    .groupBy(serviceRecords.id, recordParts.normalizedName)
-    .as('repair_parts');
-  const rows = await executor
-    .select({
-      key: repairParts.key,
-      name: sql<string>`min(${repairParts.name})`,
-      recordCount: count(),
-      spendMinor: sql<number>`sum(${repairParts.totalMinor})`,
-    })
-    .from(repairParts)
-    .groupBy(repairParts.key)
-    .having(gte(count(), MIN_REPAIR_RECORD_COUNT));
+    .groupBy(recordParts.normalizedName)
+    .having(gte(recordCount, MIN_REPAIR_RECORD_COUNT));
   return rows.map(({ key, name, ...totals }) => ({
     subject: { kind: 'part', key, name },
     ...totals,

@@ -1,12 +1,10 @@
 import type { Entitlement } from '@/domain/entitlement';
 
 import type { ApiClient } from '../api/apiClient';
+import type { components } from '../api/generated/schema';
 import type { Billing } from './billing';
 
-interface EntitlementResponse {
-  pro: boolean;
-  expiresAt: string | null;
-}
+type EntitlementResponse = components['schemas']['Entitlement'];
 
 /** Reads the entitlement that the server's operator has granted. It sells nothing. */
 export function createServerBilling(api: ApiClient): Billing {

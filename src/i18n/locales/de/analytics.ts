@@ -78,8 +78,8 @@ export const analytics: Translation<'analytics'> = {
     timing_one: '{{timing}}',
     timing_other: '{{timing}} · {{count}}-mal',
     noPrice: 'Noch kein Preis',
-    lastPrice_one: '{{amount}} im {{month}}',
-    lastPrice_other: '1/{{count}} von {{amount}} im {{month}}',
+    lastPrice_one: 'Zuletzt {{amount}}, {{month}}',
+    lastPrice_other: 'Zuletzt 1/{{count}} von {{amount}}, {{month}}',
     unforecast_one: '1 Punkt fehlt. Er braucht eine letzte Wartung oder mehr Kilometerstände.',
     unforecast_other:
       '{{count}} Punkte fehlen. Sie brauchen eine letzte Wartung oder mehr Kilometerstände.',

@@ -5,7 +5,7 @@ export const paywall: Translation<'paywall'> = {
   badge: 'PRO',
   subscription: 'Abo',
   headline: { start: 'Finde heraus, ob sich ', accent: 'Reparieren noch lohnt' },
-  freeFeatures: 'Serviceheft, Erinnerungen, Statistik, Backup und Export bleiben kostenlos.',
+  freeFeatures: 'Serviceheft, Erinnerungen, Backup und Export bleiben kostenlos.',
   benefits: {
     repairWorth: { title: 'Behalten oder ersetzen', description: 'Ein Urteil mit Rechenweg' },
     trends: { title: 'Kostentrends', description: 'Deine Ausgaben über die Jahre' },

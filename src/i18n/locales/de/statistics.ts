@@ -8,6 +8,8 @@ export const statistics: Translation<'statistics'> = {
   totalSpend: 'Ausgaben gesamt',
   distance: 'Strecke',
   costPer: { mi: 'Kosten pro Meile', km: 'Kosten pro km' },
+  noDistance:
+    'Die Strecke eines Zeitraums braucht Kilometerstände von zwei Tagen oder ein Kaufdatum.',
   records: 'Einträge',
   recordCount_one: '{{formattedCount}} Eintrag',
   recordCount_other: '{{formattedCount}} Einträge',

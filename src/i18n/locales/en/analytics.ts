@@ -27,9 +27,9 @@ export const analytics = {
     decisiveBill:
       'One bill decides this. Without the {{amount}} of {{date}}, it would be “{{verdict}}”.',
     missing: {
-      history: 'Telling whether costs are rising takes {{monthCount}} months of records.',
+      history: 'After {{monthCount}} months of records, this shows whether your costs are rising.',
       distance:
-        'Telling whether costs are rising takes odometer values from this past year and from before it.',
+        'With odometer values from this past year and from before it, this shows whether your costs are rising.',
     },
   },
   replacementCost: {
@@ -70,8 +70,8 @@ export const analytics = {
     timing_one: '{{timing}}',
     timing_other: '{{timing}} · {{count}} times',
     noPrice: 'No price yet',
-    lastPrice_one: '{{amount}} in {{month}}',
-    lastPrice_other: '1/{{count}} of {{amount}} in {{month}}',
+    lastPrice_one: 'Was {{amount}} in {{month}}',
+    lastPrice_other: 'Was 1/{{count}} of {{amount}} in {{month}}',
     unforecast_one: '1 item is left out. It needs a last service or more odometer readings.',
     unforecast_other:
       '{{count}} items are left out. They need a last service or more odometer readings.',

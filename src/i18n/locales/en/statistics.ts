@@ -6,6 +6,7 @@ export const statistics = {
   totalSpend: 'Total spend',
   distance: 'Distance',
   costPer: { mi: 'Cost per mile', km: 'Cost per km' },
+  noDistance: 'A period’s distance needs odometer values from two dates, or a purchase date.',
   records: 'Records',
   recordCount_one: '{{formattedCount}} record',
   recordCount_other: '{{formattedCount}} records',
