@@ -33,15 +33,12 @@ function createRupiahGarage(): Dataset {
       isTotalOverridden: true,
     })),
     readings,
+    currency: 'IDR',
   };
 }
 
 function selectAllTime({ page }: SceneContext): Promise<void> {
   return page.getByRole('radio', { name: 'All time' }).click();
-}
-
-function selectRupiah({ page }: SceneContext): Promise<void> {
-  return page.evaluate(() => devControls.getAccount().currency.setState('IDR'));
 }
 
 const hugeBillLog = createLog({ replacementMonthlyCostMinor: 350_00 }, [
@@ -69,7 +66,7 @@ for (const screen of ['statistics', 'analytics']) {
     path,
   });
   defineScene(`${screen}-huge-bill`, { devState, dataset: hugeBillLog, path });
-  defineScene(`${screen}-rupiah`, { devState, dataset: rupiahGarage, path, prepare: selectRupiah });
+  defineScene(`${screen}-rupiah`, { devState, dataset: rupiahGarage, path });
   defineScene(`${screen}-20-years`, {
     devState,
     dataset: twentyYearLog,
@@ -103,7 +100,6 @@ defineScene('compare-rupiah', {
   devState,
   dataset: rupiahGarage,
   path: '/compare',
-  prepare: selectRupiah,
 });
 defineScene('compare-fleet', {
   devState,

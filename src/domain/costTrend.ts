@@ -3,19 +3,14 @@ import { range as createRange } from 'es-toolkit';
 import { addDays, addMonths, listMonths } from './calendarDate';
 import { calculateCostPerDistance } from './costPerDistance';
 import type { CalendarDate } from './model';
-import {
-  getLaterDate,
-  sumSpendInRange,
-  type ClosedDateRange,
-  type DatedSpend,
-} from './spendSeries';
+import { getLaterDate, type ClosedDateRange } from './spendSeries';
 
 export interface MeasuredRange extends ClosedDateRange {
+  spendMinor: number;
   distance: number;
 }
 
 export interface CostTrendPoint extends MeasuredRange {
-  spendMinor: number;
   rateMinor: number;
 }
 
@@ -55,13 +50,9 @@ export function listTrendWindows(
 }
 
 /** Each point is one window's spend over its distance. A window without distance has no point. */
-export function buildCostTrend(
-  dailySpend: DatedSpend[],
-  windows: MeasuredRange[],
-): CostTrendPoint[] {
+export function buildCostTrend(windows: MeasuredRange[]): CostTrendPoint[] {
   return windows.flatMap((window) => {
-    const { spendMinor } = sumSpendInRange(dailySpend, window);
-    const rateMinor = calculateCostPerDistance(spendMinor, window.distance);
-    return rateMinor === null ? [] : [{ ...window, spendMinor, rateMinor }];
+    const rateMinor = calculateCostPerDistance(window.spendMinor, window.distance);
+    return rateMinor === null ? [] : [{ ...window, rateMinor }];
   });
 }

@@ -1,13 +1,6 @@
-import { groupBy, range as createRange, sumBy } from 'es-toolkit';
+import { range as createRange, sumBy } from 'es-toolkit';
 
-import {
-  addMonths,
-  getMonth,
-  getMonthEnd,
-  getMonthStart,
-  getYear,
-  listMonths,
-} from './calendarDate';
+import { addMonths, getMonthEnd, getMonthStart, getYear, listMonths } from './calendarDate';
 import type { CalendarDate, RecordCategory } from './model';
 import type { DateRange } from './period';
 
@@ -45,7 +38,6 @@ export interface CumulativeSpend {
 
 /** More bars than this are too narrow to tell apart on a phone. */
 const MAX_MONTH_BUCKET_COUNT = 36;
-const MAX_DAILY_POINT_COUNT = 200;
 
 export function sumSpend(totals: SpendTotal[]): SpendTotal {
   return {
@@ -55,7 +47,7 @@ export function sumSpend(totals: SpendTotal[]): SpendTotal {
   };
 }
 
-export function sumSpendInRange(rows: DatedSpend[], range: ClosedDateRange): SpendTotal {
+function sumSpendInRange(rows: DatedSpend[], range: ClosedDateRange): SpendTotal {
   return sumSpend(rows.filter(({ date }) => date >= range.startDate && date <= range.endDate));
 }
 
@@ -112,16 +104,13 @@ export function buildSpendSeries(
   };
 }
 
-/** The running total after each day with spend. A long log keeps the last such day of each month. */
-export function accumulateSpend(dailySpend: DatedSpend[]): CumulativeSpend[] {
+/** The running total after each of `rows` that has spend. */
+export function accumulateSpend(rows: DatedSpend[]): CumulativeSpend[] {
   let totalMinor = 0;
-  const points = dailySpend
-    .filter((day) => day.spendMinor > 0)
+  return rows
+    .filter((row) => row.spendMinor > 0)
     .map(({ date, spendMinor }) => {
       totalMinor += spendMinor;
       return { date, totalMinor };
     });
-  if (points.length <= MAX_DAILY_POINT_COUNT) return points;
-  const pointsByMonth = groupBy(points, ({ date }) => getMonth(date));
-  return Object.values(pointsByMonth).flatMap((monthPoints) => monthPoints.slice(-1));
 }

@@ -37,7 +37,7 @@ function CompareScreen() {
               title={t('analytics.compare.empty.title')}
               message={t('analytics.compare.empty.message')}
               action={{
-                label: t('analytics.compare.empty.action'),
+                label: t('garage.addVehicle'),
                 icon: 'add',
                 onPress: () => router.push('/vehicles/new'),
               }}

@@ -39,7 +39,7 @@ function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
   return (
     <Screen
       title={t('statistics.title')}
-      subtitle={vehicle?.name ?? t('statistics.allVehicles')}
+      subtitle={vehicle?.name ?? t('history.allVehicles')}
       onTitlePress={vehicles.length > 1 ? () => setIsSheetVisible(true) : undefined}
       titleHint={t('statistics.chooseVehicle')}
     >
@@ -52,7 +52,7 @@ function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
         isVisible={isSheetVisible}
         title={t('statistics.chooseVehicle')}
         options={[
-          { value: null, label: t('statistics.allVehicles') },
+          { value: null, label: t('history.allVehicles') },
           ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         value={vehicleId}

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { Notice, useAnnouncement } from '@/components/ui';
 import type { BillingProblem } from '@/hooks/billing/useBillingActions';
 
 const FAILURES: BillingProblem[] = ['refused', 'unreachable', 'unsaved'];

@@ -42,7 +42,7 @@ export function VehicleFilter({
         <ListGroup>
           <OptionRow
             role="checkbox"
-            title={t('statistics.allVehicles')}
+            title={t('history.allVehicles')}
             isSelected={areAllSelected}
             onPress={() => onChange(areAllSelected ? vehicles.map(({ id }) => id) : [])}
           />

@@ -54,7 +54,7 @@ export function SpendChart(props: SpendChartProps): ReactElement | null {
   const { startDate, recordCount, spendMinor, repairSpendMinor } = bucket;
   const name = unit === 'year' ? String(getYear(startDate)) : formatter.formatMonth(startDate);
   const amount = formatter.formatMoney(spendMinor);
-  const countText = t('statistics.recordCount', {
+  const countText = t('history.recordCount', {
     count: recordCount,
     formattedCount: formatter.formatInteger(recordCount),
   });

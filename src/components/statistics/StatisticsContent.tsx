@@ -62,7 +62,7 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
       <Card>
         <Stat
           size="lead"
-          label={t('statistics.totalSpend')}
+          label={t('vehicle.totalSpend')}
           value={formatter.formatMoney(total.spendMinor)}
         />
         <StatRow>
@@ -70,7 +70,7 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
             label={t('statistics.distance')}
             value={distance === 0 ? '—' : formatter.formatDistance(distance, unit)}
           />
-          <Stat label={t(`statistics.costPer.${unit}`)} value={formatter.formatRate(rateMinor)} />
+          <Stat label={t(`vehicle.costPer.${unit}`)} value={formatter.formatRate(rateMinor)} />
           <Stat
             label={t('statistics.records')}
             value={formatter.formatInteger(total.recordCount)}

@@ -1,5 +1,6 @@
 import { assert, beforeEach, describe, expect, it } from 'vitest';
 
+import { addDays } from '@/domain/calendarDate';
 import type { ServiceRecord, Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle, TEST_DATE } from '../../../dev/testing/builders';
@@ -43,6 +44,15 @@ it('leaves a previous owner’s costs out of the charts', async () => {
     { date: '2026-06-01', totalMinor: 200_00 },
   ]);
   expect(analytics.cumulativeSpend).toEqual([{ date: '2026-06-01', totalMinor: 200_00 }]);
+});
+
+it('gives the cumulative curve of a long log one step a month', async () => {
+  const { cumulativeSpend } = await analyzeLog(
+    Array.from({ length: 365 }, (_, day) => ({ date: addDays('2026-01-01', day), totalMinor: 1 })),
+  );
+  expect(cumulativeSpend).toHaveLength(12);
+  expect(cumulativeSpend[0]).toEqual({ date: '2026-01-31', totalMinor: 31 });
+  expect(cumulativeSpend.at(-1)).toEqual({ date: '2026-12-31', totalMinor: 365 });
 });
 
 describe('repair worth', () => {

@@ -29,20 +29,24 @@ import {
   buildSpendSeries,
   getLaterDate,
   REPAIR_CATEGORIES,
-  sumSpendInRange,
+  sumSpend,
   type ClosedDateRange,
   type CumulativeSpend,
-  type DatedSpend,
   type SpendSeries,
 } from '@/domain/spendSeries';
 
 import type { Executor } from '../database';
 import { findVehicleHealthSummary, type VehicleHealthSummary } from '../health/healthQueries';
-import { listDistancesDriven } from '../odometer/odometerEntries';
+import { listDistancesDriven, sumDistanceDriven } from '../odometer/odometerEntries';
 import { recordItems, serviceRecords } from '../schema';
 import type { Stored } from '../syncedRows';
 import { readRecurringIssues, type RecurringIssues } from './recurringIssues';
-import { findLargestBill, listSpendByDate } from './spendQueries';
+import {
+  findFirstPaidDate,
+  findLargestBill,
+  listSpendByDate,
+  readSpendTotal,
+} from './spendQueries';
 
 export interface Outlook {
   repairWorth: RepairWorth;
@@ -64,10 +68,12 @@ export interface Analytics {
 
 interface SpendLog {
   vehicle: Vehicle;
-  dailySpend: DatedSpend[];
-  firstPaidDate: CalendarDate | undefined;
+  firstPaidDate: CalendarDate | null;
   endDate: CalendarDate;
 }
+
+/** The cumulative curve of a longer log has one step a month. */
+const MAX_DAILY_CURVE_RECORD_COUNT = 200;
 
 async function measureRanges(
   executor: Executor,
@@ -75,41 +81,46 @@ async function measureRanges(
   ranges: ClosedDateRange[],
 ): Promise<MeasuredRange[]> {
   const [driven] = await listDistancesDriven(executor, ranges, vehicleId);
-  return ranges.map((range, index) => ({ ...range, distance: driven?.distances[index] ?? 0 }));
+  const measuredRanges: MeasuredRange[] = [];
+  for (const [index, range] of ranges.entries()) {
+    const { spendMinor } = await readSpendTotal(executor, { vehicleId, range });
+    measuredRanges.push({ ...range, spendMinor, distance: driven?.distances[index] ?? 0 });
+  }
+  return measuredRanges;
 }
 
 async function readBilledDistance(
   executor: Executor,
-  { vehicle, dailySpend }: SpendLog,
+  vehicle: Vehicle,
   range: ClosedDateRange,
 ): Promise<BilledDistance> {
-  const [measuredRange] = await measureRanges(executor, vehicle.id, [range]);
+  const filter = { vehicleId: vehicle.id, range };
   return {
-    spendMinor: sumSpendInRange(dailySpend, range).spendMinor,
-    distance: measuredRange?.distance ?? 0,
-    largestBill: await findLargestBill(executor, { vehicleId: vehicle.id, range }),
+    spendMinor: (await readSpendTotal(executor, filter)).spendMinor,
+    distance: await sumDistanceDriven(executor, range, vehicle.unit, vehicle.id),
+    largestBill: await findLargestBill(executor, filter),
   };
 }
 
 async function readRepairWorth(executor: Executor, log: SpendLog): Promise<RepairWorth> {
-  const { vehicle, dailySpend, firstPaidDate, endDate } = log;
+  const { vehicle, firstPaidDate, endDate } = log;
   const recentRange = getTrailingRange(endDate, 12);
 
   if (vehicle.replacementMonthlyCostMinor) {
     const filter = { vehicleId: vehicle.id, range: recentRange };
     const repairs = {
-      spendMinor: sumSpendInRange(dailySpend, recentRange).repairSpendMinor,
+      spendMinor: (await readSpendTotal(executor, filter)).repairSpendMinor,
       largestBill: await findLargestBill(executor, filter, REPAIR_CATEGORIES),
     };
     return assessAgainstReplacement(repairs, vehicle.replacementMonthlyCostMinor);
   }
-  if (firstPaidDate === undefined || !hasEnoughHistory(firstPaidDate, endDate)) {
+  if (firstPaidDate === null || !hasEnoughHistory(firstPaidDate, endDate)) {
     return { basis: 'none', missingInput: 'history' };
   }
   const earlierRange = { startDate: firstPaidDate, endDate: addDays(recentRange.startDate, -1) };
   return assessCostTrend(
-    await readBilledDistance(executor, log, recentRange),
-    await readBilledDistance(executor, log, earlierRange),
+    await readBilledDistance(executor, vehicle, recentRange),
+    await readBilledDistance(executor, vehicle, earlierRange),
   );
 }
 
@@ -169,20 +180,23 @@ export async function readAnalytics(
   if (summary === null) return null;
 
   const { vehicle } = summary;
-  const range = resolvePeriod(ALL_TIME, currentDate);
-  const dailySpend = await listSpendByDate(executor, { vehicleId, range }, 'day');
-  const firstPaidDate = dailySpend.find((day) => day.spendMinor > 0)?.date;
+  const monthlySpend = await listSpendByDate(executor, { vehicleId }, 'month');
+  const curveSpend =
+    sumSpend(monthlySpend).recordCount > MAX_DAILY_CURVE_RECORD_COUNT
+      ? monthlySpend
+      : await listSpendByDate(executor, { vehicleId }, 'day');
+  const firstPaidDate = await findFirstPaidDate(executor, vehicleId);
   const lastUseDate = vehicle.soldDate ?? currentDate;
-  const endDate = getLaterDate(lastUseDate, dailySpend.at(-1)?.date ?? lastUseDate);
-  const windows = firstPaidDate === undefined ? [] : listTrendWindows(firstPaidDate, endDate);
-  const log = { vehicle, dailySpend, firstPaidDate, endDate };
+  const endDate = getLaterDate(lastUseDate, monthlySpend.at(-1)?.date ?? lastUseDate);
+  const windows = firstPaidDate === null ? [] : listTrendWindows(firstPaidDate, endDate);
+  const log = { vehicle, firstPaidDate, endDate };
 
   return {
     vehicle,
     endDate,
-    cumulativeSpend: accumulateSpend(dailySpend),
-    spendSeries: buildSpendSeries(dailySpend, range, endDate),
-    costTrend: buildCostTrend(dailySpend, await measureRanges(executor, vehicleId, windows)),
+    cumulativeSpend: accumulateSpend(curveSpend),
+    spendSeries: buildSpendSeries(monthlySpend, resolvePeriod(ALL_TIME, endDate), endDate),
+    costTrend: buildCostTrend(await measureRanges(executor, vehicleId, windows)),
     recurringIssues: await readRecurringIssues(executor, { vehicleId, endDate }),
     outlook: vehicle.soldDate === null ? await readOutlook(executor, summary, log) : null,
   };

@@ -29,7 +29,10 @@ export interface RecurringIssues {
   repairs: RecurringIssue[];
 }
 
-export function getIssueFilter(scope: IssueScope, kind: IssueSubject['kind']): SpendFilter {
+export function getIssueFilter(
+  scope: IssueScope,
+  kind: IssueSubject['kind'],
+): Required<SpendFilter> {
   const monthCount = kind === 'category' ? CATEGORY_WINDOW_MONTH_COUNT : REPAIR_WINDOW_MONTH_COUNT;
   return { vehicleId: scope.vehicleId, range: getTrailingRange(scope.endDate, monthCount) };
 }

@@ -1,9 +1,14 @@
 import { and, asc, count, desc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 
-import type { RecordCategory } from '@/domain/model';
+import type { CalendarDate, RecordCategory } from '@/domain/model';
 import type { DateRange } from '@/domain/period';
 import type { Bill } from '@/domain/repairWorth';
-import { REPAIR_CATEGORIES, type DatedSpend, type SpendTotal } from '@/domain/spendSeries';
+import {
+  REPAIR_CATEGORIES,
+  sumSpend,
+  type DatedSpend,
+  type SpendTotal,
+} from '@/domain/spendSeries';
 
 import type { Executor } from '../database';
 import { matchDateRange } from '../records/historyFilter';
@@ -13,7 +18,8 @@ import { serviceRecords, vehicles } from '../schema';
 export interface SpendFilter {
   /** Undefined selects every vehicle. */
   vehicleId?: string;
-  range: DateRange;
+  /** Undefined selects every date. */
+  range?: DateRange;
 }
 
 export interface CategorySpend extends SpendTotal {
@@ -27,9 +33,10 @@ export interface VehicleSpendTotal extends SpendTotal {
 
 const { category, date, totalMinor } = serviceRecords;
 
+const isRepair = inArray(category, REPAIR_CATEGORIES);
 const spendColumns = {
-  spendMinor: sql<number>`sum(${totalMinor})`,
-  repairSpendMinor: sql<number>`sum(iif(${inArray(category, REPAIR_CATEGORIES)}, ${totalMinor}, 0))`,
+  spendMinor: sql<number>`coalesce(sum(${totalMinor}), 0)`,
+  repairSpendMinor: sql<number>`coalesce(sum(${totalMinor}) filter (where ${isRepair}), 0)`,
   recordCount: count(),
 };
 
@@ -42,7 +49,7 @@ export function matchOwnRecords({ vehicleId, range }: SpendFilter): SQL | undefi
     IS_VISIBLE_RECORD,
     eq(serviceRecords.isPaidByPreviousOwner, false),
     vehicleId === undefined ? undefined : eq(vehicles.id, vehicleId),
-    matchDateRange(range),
+    range && matchDateRange(range),
   );
 }
 
@@ -115,4 +122,27 @@ export async function hasOwnRecords(executor: Executor, filter: SpendFilter): Pr
     .where(matchOwnRecords(filter))
     .limit(1);
   return rows.length > 0;
+}
+
+export async function readSpendTotal(executor: Executor, filter: SpendFilter): Promise<SpendTotal> {
+  const rows = await executor
+    .select(spendColumns)
+    .from(vehicles)
+    .crossJoin(serviceRecords)
+    .where(matchOwnRecords(filter));
+  return sumSpend(rows);
+}
+
+export async function findFirstPaidDate(
+  executor: Executor,
+  vehicleId: string,
+): Promise<CalendarDate | null> {
+  const [row] = await executor
+    .select({ date })
+    .from(vehicles)
+    .crossJoin(serviceRecords)
+    .where(and(matchOwnRecords({ vehicleId }), gt(totalMinor, 0)))
+    .orderBy(date)
+    .limit(1);
+  return row?.date ?? null;
 }

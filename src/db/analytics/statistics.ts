@@ -1,9 +1,6 @@
-import { sumBy } from 'es-toolkit';
-
 import { calculateCostPerDistance } from '@/domain/costPerDistance';
-import { convertDistance } from '@/domain/distance';
 import type { CalendarDate, DistanceUnit } from '@/domain/model';
-import { ALL_TIME, resolvePeriod } from '@/domain/period';
+import type { DateRange } from '@/domain/period';
 import {
   buildSpendSeries,
   sumSpend,
@@ -12,7 +9,7 @@ import {
 } from '@/domain/spendSeries';
 
 import type { Executor } from '../database';
-import { listDistancesDriven } from '../odometer/odometerEntries';
+import { sumDistanceDriven } from '../odometer/odometerEntries';
 import {
   hasOwnRecords,
   listSpendByCategory,
@@ -24,6 +21,7 @@ import {
 } from './spendQueries';
 
 export interface StatisticsRequest extends SpendFilter {
+  range: DateRange;
   /** The unit of the result's distance and rate. */
   unit: DistanceUnit;
   currentDate: CalendarDate;
@@ -48,9 +46,7 @@ export async function readStatistics(
   const { vehicleId, range, unit, currentDate } = request;
   const monthlySpend = await listSpendByDate(executor, request, 'month');
   const total = sumSpend(monthlySpend);
-  const distance = sumBy(await listDistancesDriven(executor, [range], vehicleId), (vehicle) =>
-    convertDistance(vehicle.distances[0] ?? 0, vehicle.unit, unit),
-  );
+  const distance = await sumDistanceDriven(executor, range, unit, vehicleId);
   return {
     request,
     total,
@@ -59,9 +55,6 @@ export async function readStatistics(
     series: buildSpendSeries(monthlySpend, range, currentDate),
     categories: await listSpendByCategory(executor, request),
     vehicles: await listSpendByVehicle(executor, range),
-    hasRecordsInAnyPeriod: await hasOwnRecords(executor, {
-      vehicleId,
-      range: resolvePeriod(ALL_TIME, currentDate),
-    }),
+    hasRecordsInAnyPeriod: await hasOwnRecords(executor, { vehicleId }),
   };
 }

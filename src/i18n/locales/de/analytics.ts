@@ -122,7 +122,6 @@ export const analytics: Translation<'analytics'> = {
       title: 'Zum Vergleichen braucht es zwei',
       message:
         'Füge ein weiteres Fahrzeug hinzu, um zu sehen, welches günstiger fährt. Verkaufte zählen auch.',
-      action: 'Fahrzeug hinzufügen',
     },
   },
 };

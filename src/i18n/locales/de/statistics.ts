@@ -2,17 +2,12 @@ import type { Translation } from '../translation';
 
 export const statistics: Translation<'statistics'> = {
   title: 'Statistik',
-  allVehicles: 'Alle Fahrzeuge',
   chooseVehicle: 'Fahrzeug wählen',
   spendBy: { month: 'Ausgaben nach Monat', year: 'Ausgaben nach Jahr' },
-  totalSpend: 'Ausgaben gesamt',
   distance: 'Strecke',
-  costPer: { mi: 'Kosten pro Meile', km: 'Kosten pro km' },
   noDistance:
     'Die Strecke eines Zeitraums braucht Kilometerstände von zwei Tagen oder ein Kaufdatum.',
   records: 'Einträge',
-  recordCount_one: '{{formattedCount}} Eintrag',
-  recordCount_other: '{{formattedCount}} Einträge',
   noRecords: 'Keine Einträge',
   repairs: 'Reparaturen und Teile',
   otherSpend: 'Alles andere',

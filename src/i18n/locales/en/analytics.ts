@@ -113,7 +113,6 @@ export const analytics = {
     empty: {
       title: 'It takes two to compare',
       message: 'Add another vehicle to see which one costs less to run. Sold ones count too.',
-      action: 'Add vehicle',
     },
   },
 } as const;
