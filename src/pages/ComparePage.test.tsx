@@ -25,6 +25,11 @@ async function listRowNames(): Promise<string[]> {
   return rows.map((row) => String(row.props.accessibilityLabel).replace(/,.*/, ''));
 }
 
+/** The list renders its header twice while the header sticks to the top. */
+function pressSortButton(label: string): void {
+  fireEvent.press(screen.getAllByLabelText(label)[0]!);
+}
+
 it('shows every figure in the unit of the settings, and marks the best of each', async () => {
   await openCompare();
 
@@ -37,10 +42,10 @@ it('sorts by a figure, and reverses on a second press', async () => {
   await openCompare();
   expect(await listRowNames()).toEqual(['Van', 'Civic', 'Golf']);
 
-  fireEvent.press(screen.getByLabelText('Sort by Spend'));
+  pressSortButton('Sort by Spend');
   expect(await listRowNames()).toEqual(['Civic', 'Golf', 'Van']);
 
-  fireEvent.press(screen.getByLabelText('Spend, lowest first'));
+  pressSortButton('Spend, lowest first');
   expect(await listRowNames()).toEqual(['Van', 'Golf', 'Civic']);
 });
 

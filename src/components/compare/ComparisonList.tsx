@@ -46,8 +46,6 @@ export function ComparisonList({ entries, unit, periodPicker }: ComparisonListPr
       renderItem={({ item, index, target }) =>
         item === SORT_HEADER ? (
           <View
-            // A screen reader already has the header as the list's first item.
-            aria-hidden={target === 'StickyHeader'}
             style={target === 'StickyHeader' && { paddingHorizontal: padding.paddingHorizontal }}
           >
             <SortHeader order={order} unit={unit} onChange={setOrder} />

@@ -33,6 +33,8 @@ export const serviceRecords = sqliteTable(
         table.category,
         table.isPaidByPreviousOwner,
         table.totalMinor,
+        // Always null here, but SQLite's planner needs it to recognize the index as covering.
+        table.deletedAt,
       )
       .where(IS_LIVE_ROW),
     index('service_records_by_odometer')

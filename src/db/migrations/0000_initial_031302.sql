@@ -102,7 +102,7 @@ CREATE TABLE `service_records` (
 	`notes` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `service_records_by_date` ON `service_records` (`vehicle_id`,`date`,`odometer_meters`,`id`,`category`,`is_paid_by_previous_owner`,`total_minor`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `service_records_by_date` ON `service_records` (`vehicle_id`,`date`,`odometer_meters`,`id`,`category`,`is_paid_by_previous_owner`,`total_minor`,`deleted_at`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `service_records_by_odometer` ON `service_records` (`vehicle_id`,`odometer_meters`,`date`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `service_records_by_recency` ON `service_records` (`date`,`odometer_meters`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE TABLE `conflicts` (
