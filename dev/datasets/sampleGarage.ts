@@ -27,7 +27,7 @@ const TRUCK_SHOP = 'Depot Truck Service';
 
 const SAMPLE_VEHICLES: SampleVehicle[] = [
   {
-    // Oil is overdue, brakes are due soon, and suspension is unknown.
+    // Oil is overdue, brakes and tires are due soon, and suspension is unknown.
     vehicle: {
       id: SAMPLE_VEHICLE_IDS.civic,
       name: 'Daily Civic',

@@ -11,7 +11,9 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
-# The console e-mail backend prints sign-in codes, which Celery would otherwise log line by line.
+if env.str("EMAIL_URL") == "consolemail://":
+    EMAIL_BACKEND = "dev_mail.SubjectConsoleBackend"
+# Otherwise Celery turns what the e-mail backend prints into log records.
 CELERY_WORKER_REDIRECT_STDOUTS = False
 
 # Containers and CI machines often run as root.

@@ -21,6 +21,9 @@ export function createExpoCommand(expoArguments: string[], environment: Environm
   };
 }
 
+/** A command failed, and has printed the reason itself. */
+export class CommandExitError extends Error {}
+
 export interface RunningCommand extends AsyncDisposable {
   /** Resolves on exit code 0 or after disposal, and rejects on any other exit. */
   completion: Promise<void>;
@@ -43,7 +46,7 @@ export function startCommand(
     process.off('exit', terminate);
     if (exitCode !== 0 && !child.killed) {
       const commandLine = [path.basename(command.file), ...command.arguments].join(' ');
-      throw new Error(`"${commandLine}" exited with ${exitCode ?? signal}.`);
+      throw new CommandExitError(`"${commandLine}" exited with ${exitCode ?? signal}.`);
     }
   });
   return {

@@ -6,7 +6,10 @@ import { legal } from '@/i18n/locales/en/legal';
 
 import { PROJECT_DIRECTORY } from './paths';
 
-export const LEGAL_TEXT_PATH = path.join(PROJECT_DIRECTORY, 'server/pages/generated/legal_text.json');
+export const LEGAL_TEXT_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'server/pages/generated/legal_text.json',
+);
 
 /** The app's English privacy, terms and support text, in the form that the server's pages read. */
 export function serializeLegalText(): string {
