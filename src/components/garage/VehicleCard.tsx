@@ -9,14 +9,12 @@ import { Card, Stat, StatRow, Text } from '@/components/ui';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import { calculateVehicleRate } from '@/domain/garage';
 import { describeVehicle } from '@/domain/vehicle';
-import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
 export function VehicleCard({ summary }: { summary: VehicleHealthSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatMoney, formatRate } = useFormatter();
-  const { describeKnownCount } = useHealthPhrases();
   const { vehicle, health, currentOdometer, totalSpendMinor } = summary;
 
   return (
@@ -28,7 +26,7 @@ export function VehicleCard({ summary }: { summary: VehicleHealthSummary }): Rea
             {describeVehicle(vehicle) || t(`vehicle.powertrain.${vehicle.powertrain}`)}
           </Text>
         </View>
-        <ScoreRing health={health} isCaptionHidden />
+        <ScoreRing health={health} />
       </View>
       <StatRow>
         <Stat
@@ -47,23 +45,15 @@ export function VehicleCard({ summary }: { summary: VehicleHealthSummary }): Rea
           value={formatMoney(totalSpendMinor)}
         />
       </StatRow>
-      <View style={[styles.row, styles.status]}>
-        <WorstItemBadge health={health} unit={vehicle.unit} />
-        {health.score !== null && (
-          <Text variant="caption" tone="subtle">
-            {describeKnownCount(health)}
-          </Text>
-        )}
-      </View>
+      <WorstItemBadge health={health} unit={vehicle.unit} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
-  names: { flex: 1 },
+  card: { gap: spacing.sm, marginBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', columnGap: spacing.md },
+  names: { flex: 1, paddingTop: spacing.xs },
   // Equal columns, so that the figures line up from card to card.
   stat: { minWidth: '30%' },
-  status: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
 });

@@ -21,6 +21,8 @@ export function VehicleRow({ summary }: { summary: VehicleHealthSummary }): Reac
   const { unit, soldDate } = vehicle;
   const rate = calculateVehicleRate(summary);
   const details = [vehicle.plate, formatDistance(currentOdometer, unit)].filter(Boolean);
+  const scoreCaption =
+    health.score === null ? t('health.score.notEnoughData') : describeKnownCount(health);
 
   return (
     <ListItem onPress={() => router.push(`/vehicles/${vehicle.id}`)}>
@@ -39,32 +41,23 @@ export function VehicleRow({ summary }: { summary: VehicleHealthSummary }): Reac
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="secondary" tone="subtle">
+          <Text variant="caption" tone="subtle">
             {soldDate === null
               ? details.join(' · ')
               : t('vehicle.soldOn', { date: formatDate(soldDate) })}
           </Text>
-          <Text variant="secondary" tone="subtle">
-            {formatMoney(totalSpendMinor)}
+          <Text variant="caption" tone="subtle">
+            {soldDate === null ? scoreCaption : formatMoney(totalSpendMinor)}
           </Text>
         </View>
-        {soldDate === null && (
-          <View style={styles.line}>
-            <WorstItemBadge health={health} unit={unit} variant="plain" />
-            {health.score !== null && (
-              <Text variant="caption" tone="subtle">
-                {describeKnownCount(health)}
-              </Text>
-            )}
-          </View>
-        )}
+        {soldDate === null && <WorstItemBadge health={health} unit={unit} variant="plain" />}
       </View>
     </ListItem>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1 },
+  lines: { flex: 1, gap: 2 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

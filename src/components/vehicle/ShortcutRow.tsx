@@ -1,24 +1,32 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, type IconName, Text } from '@/components/ui';
-import { spacing, type Tone } from '@/theme';
+import { spacing } from '@/theme';
 
 export interface Shortcut {
   label: string;
   icon: IconName;
-  tone?: Tone;
   href: Href;
 }
 
-/** A row of equal tiles that lead to other screens. With large text it wraps. */
+/** Four labels fit side by side in this width at the default text size. */
+const MIN_SINGLE_ROW_WIDTH = 320;
+
+/** Four tiles that lead to other screens, in two rows when the text is large. */
 export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   return (
-    <View style={styles.row}>
-      {shortcuts.map(({ label, icon, tone = 'primary', href }) => (
-        <Card key={icon} style={styles.tile} onPress={() => router.push(href)}>
-          <Icon name={icon} size={22} tone={tone} />
+    <View style={[styles.row, !isSingleRow && styles.wrappedRow]}>
+      {shortcuts.map(({ label, icon, href }) => (
+        <Card
+          key={icon}
+          style={[styles.tile, !isSingleRow && styles.wideTile]}
+          onPress={() => router.push(href)}
+        >
+          <Icon name={icon} size={22} tone="primary" />
           <Text variant="caption" weight="medium">
             {label}
           </Text>
@@ -29,13 +37,15 @@ export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  wrappedRow: { flexWrap: 'wrap' },
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: '20%',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: 10,
   },
+  wideTile: { flexBasis: '40%' },
 });
