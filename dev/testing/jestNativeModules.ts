@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { jest } from '@jest/globals';
 
 // These libraries have no native side under Jest. Each ships the mock that replaces it.
