@@ -4,6 +4,8 @@ import warnings
 
 from config.settings import *
 
+ROOT_URLCONF = "dev_urls"
+
 SECURE_SSL_REDIRECT = False
 CSRF_COOKIE_SECURE = False
 
