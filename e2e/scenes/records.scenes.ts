@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import type { Dataset } from '../../dev/datasets/dataset';
 import { createSampleGarage, SAMPLE_VEHICLE_IDS } from '../../dev/datasets/sampleGarage';
 import type { ServiceRecord } from '../../src/domain/model';
+import { fillField, pressButton } from '../support/controls';
 import { defineScene } from '../support/scene';
 
 const { civic: vehicleId } = SAMPLE_VEHICLE_IDS;
@@ -55,14 +54,6 @@ const largeDataset: Dataset = {
   currency: 'IDR',
   records: [...sampleGarage.records, largeRecord],
 };
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
-function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 defineScene('history', { dataset: 'sample', path: HISTORY_PATH });
 defineScene('history-all-vehicles', { dataset: 'sample', path: '/history' });

@@ -1,5 +1,7 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { findVehicleSummary } from '@/db/vehicles/vehicleQueries';
 import type { Vehicle } from '@/domain/model';
@@ -54,6 +56,20 @@ describe('the prefilled odometer', () => {
 });
 
 describe('the date', () => {
+  it("is taken from the platform's calendar as the local day", async () => {
+    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
+    await pressControl('Pick from the calendar: Date');
+    const { onValueChange } =
+      Platform.OS === 'android'
+        ? openDialog.mock.calls[0]![0]
+        : screen.UNSAFE_getByType(DateTimePicker).props;
+    act(() => onValueChange({}, new Date(2026, 10, 12, 23, 30)));
+
+    const hidden = { includeHiddenElements: true };
+    expect(screen.getByDisplayValue('11/12/2026', hidden)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Odometer', hidden)).toHaveDisplayValue('');
+  });
+
   it('cannot be in the future', async () => {
     await fillField('Date', '01/12/2027');
     await pressControl('Save record');

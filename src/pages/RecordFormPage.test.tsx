@@ -6,6 +6,7 @@ import { outbox } from '@/db/schema';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { failWrites } from '../../dev/testing/databaseFaults';
 import {
   fillField,
   fillTotal,
@@ -35,6 +36,16 @@ async function addPart(name: string, quantity: string, cost: string): Promise<vo
 }
 
 describe('amounts', () => {
+  it('acceptance 2: a record of 200.00 over 1,000 km shows 0.20 per km', async () => {
+    await app.render(`/vehicles/${vehicle.id}`);
+    await pressControl('Add record');
+    await fillTotal('200');
+    await pressControl('Save record');
+
+    expect(screen.getByText('Cost per km')).toBeOnTheScreen();
+    expect(screen.getByText('$0.20')).toBeOnTheScreen();
+  });
+
   it('acceptance 3: saves 49,95 as 4995 minor units and shows 49.95', async () => {
     await app.render(`/vehicles/${vehicle.id}/history`);
     await pressControl('Add record');
@@ -185,18 +196,14 @@ describe('saving', () => {
   });
 
   it('keeps the form after a failed write, and saves it on the next attempt', async () => {
-    const runStatement = (statement: string) =>
-      app.database.write((transaction) => transaction.run(sql.raw(statement)));
-    await runStatement(
-      "create trigger fail_write before insert on outbox begin select raise(abort, 'disk full'); end",
-    );
+    await failWrites(app.database, 'outbox');
     await openForm();
     await fillField('Notes', 'Squeak fixed');
     await pressControl('Save record');
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
     expect(await listRecords()).toEqual([]);
 
-    await runStatement('drop trigger fail_write');
+    await app.database.write((transaction) => transaction.run(sql`drop trigger fail_outbox`));
     await pressControl('Save record');
     expect(await listRecords()).toMatchObject([{ notes: 'Squeak fixed' }]);
   });

@@ -26,7 +26,7 @@ export function HistorySummaryHeader({ summary }: { summary: HistorySummary }): 
             <Stat label={t('history.spend')} value={formatMoney(spendMinor)} />
             <Stat label={t('history.distance')} value={formatDistance(distance, unit)} />
             <Stat
-              label={t(`history.costPer.${unit}`)}
+              label={t(`vehicle.costPer.${unit}`)}
               value={formatRate(calculateCostPerDistance(spendMinor, distance))}
             />
           </StatRow>

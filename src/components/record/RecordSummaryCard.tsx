@@ -37,7 +37,7 @@ export function RecordSummaryCard({ view }: { view: RecordView }): ReactElement 
       <StatRow>
         <Stat label={t('record.field.date')} value={formatDate(record.date)} />
         <Stat
-          label={t('record.field.odometer')}
+          label={t('odometer.label')}
           value={
             record.odometer === null
               ? t('record.detail.odometerUnknown')

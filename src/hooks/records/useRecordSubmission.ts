@@ -1,9 +1,9 @@
 import type { Executor } from '@/db/database';
 import { deleteDraft } from '@/db/drafts';
-import { findOdometerContext } from '@/db/odometer/odometerEntries';
+import { checkOdometerEntry } from '@/db/odometer/odometerWarnings';
 import { saveRecords } from '@/db/records/recordWrites';
 import type { ServiceRecord } from '@/domain/model';
-import { findOdometerWarning, type OdometerWarning } from '@/domain/odometer';
+import type { OdometerWarning } from '@/domain/odometer';
 import { isBeforePurchase, isPayerAmbiguous } from '@/domain/recordValidation';
 
 import { useFormSave } from '../form/useFormSave';
@@ -49,9 +49,7 @@ async function findRecordWarning(
 ): Promise<OdometerWarning | null> {
   if (odometer === null || (date === original?.date && odometer === original.odometer)) return null;
 
-  const target = { vehicleId: vehicle.id, date, excludedId: recordId };
-  const context = await findOdometerContext(executor, target);
-  return findOdometerWarning({ date, value: odometer }, context, vehicle.unit);
+  return checkOdometerEntry(executor, vehicle, { id: recordId, date, value: odometer });
 }
 
 /** Saves a valid form, after asking about an implausible odometer and then about the payer. */

@@ -72,7 +72,6 @@ export function CostsSection({ form, session }: RecordSectionProps): ReactElemen
             name="labor"
             label={t('record.field.labor')}
             style={styles.laborField}
-            inputStyle={styles.laborInput}
           />
         </ListItem>
         <AdjustmentRow form={form} />
@@ -113,8 +112,7 @@ function AdjustmentRow({ form }: Pick<RecordSectionProps, 'form'>): ReactElement
 const styles = StyleSheet.create({
   addRow: { gap: spacing.sm },
   laborRow: { alignItems: 'flex-start' },
-  laborLabel: { flex: 2, paddingTop: 13 },
-  laborField: { flex: 3 },
-  laborInput: { textAlign: 'right' },
+  laborLabel: { flex: 1, paddingTop: 13 },
+  laborField: { flex: 1 },
   resetButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -66,7 +66,7 @@ export function DateOdometerSection({ form, session }: RecordSectionProps): Reac
         <IntegerField
           control={control}
           name="odometer"
-          label={t('record.field.odometer')}
+          label={t('odometer.label')}
           suffix={vehicle.unit}
           hint={getOdometerHint()}
           autoFocus={session.preset !== null && !session.isFollowUp}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountField } from '@/components/form/AmountField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormTextField } from '@/components/form/FormTextField';
 import { IntegerField } from '@/components/form/IntegerField';
 import { Button, ListItem } from '@/components/ui';
@@ -72,23 +73,21 @@ export function PartEditor(props: PartEditorProps): ReactElement {
           onSelect={applySuggestion}
         />
       </View>
-      <View style={styles.row}>
+      <FieldRow>
         <IntegerField
           control={control}
           name={`${path}.quantity`}
           label={t('record.part.quantity')}
-          style={styles.quantity}
           onFocus={onActivate}
         />
         <AmountField
           control={control}
           name={`${path}.cost`}
           label={t('record.part.cost')}
-          style={styles.cost}
           onFocus={onActivate}
         />
-      </View>
-      <View style={[styles.row, styles.buttons]}>
+      </FieldRow>
+      <View style={styles.buttons}>
         <Button
           variant="dangerText"
           size="small"
@@ -104,8 +103,10 @@ export function PartEditor(props: PartEditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   editor: { flexDirection: 'column', alignItems: 'stretch', paddingTop: spacing.md },
-  row: { flexDirection: 'row', columnGap: spacing.md },
-  quantity: { flex: 2 },
-  cost: { flex: 3 },
-  buttons: { flexWrap: 'wrap', justifyContent: 'space-between', marginLeft: -spacing.md },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginLeft: -spacing.md,
+  },
 });

@@ -28,6 +28,7 @@ export function SuggestionChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {suggestions.map((suggestion) => (
@@ -44,5 +45,7 @@ export function SuggestionChips({
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: spacing.sm, paddingTop: spacing.xs },
+  // Extends into the parent's padding, so that a chip is cut off at the edge and not before it.
+  scrollView: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

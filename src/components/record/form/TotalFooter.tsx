@@ -32,7 +32,6 @@ export function TotalFooter({ form: { control }, children }: TotalFooterProps): 
       <View style={styles.row}>
         {isFocused || totalMinor === null ? (
           <AmountField
-            isLabelHidden
             selectTextOnFocus
             autoFocus={isFocused}
             control={control}
@@ -66,7 +65,7 @@ export function TotalFooter({ form: { control }, children }: TotalFooterProps): 
 const COLUMN_WIDTH = 130;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md },
   totalField: { flexGrow: 1, flexBasis: COLUMN_WIDTH },
   totalButton: {
     flexGrow: 1,

@@ -9,7 +9,6 @@ export const history: Translation<'history'> = {
   recordCount_other: '{{formattedCount}} Einträge',
   spend: 'Ausgaben',
   distance: 'Strecke',
-  costPer: { mi: 'Kosten pro Meile', km: 'Kosten pro km' },
   previousOwnerExcluded: 'Was ein Vorbesitzer bezahlt hat, zählt nicht mit.',
   empty: {
     title: 'Noch keine Einträge',

@@ -12,7 +12,6 @@ export const record: Translation<'record'> = {
   previousOwner: 'Vorbesitzer',
   field: {
     date: 'Datum',
-    odometer: 'Kilometerstand',
     category: 'Kategorie',
     partsAndLabor: 'Teile und Arbeit',
     labor: 'Arbeit',

@@ -7,7 +7,6 @@ export const history = {
   recordCount_other: '{{formattedCount}} records',
   spend: 'Spend',
   distance: 'Distance',
-  costPer: { mi: 'Cost per mile', km: 'Cost per km' },
   previousOwnerExcluded: 'What a previous owner paid is not counted.',
   empty: {
     title: 'No records yet',

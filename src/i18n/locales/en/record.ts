@@ -10,7 +10,6 @@ export const record = {
   previousOwner: 'Previous owner',
   field: {
     date: 'Date',
-    odometer: 'Odometer',
     category: 'Category',
     partsAndLabor: 'Parts and labor',
     labor: 'Labor',
@@ -28,7 +27,7 @@ export const record = {
     odometerToday: 'As of today',
     odometerAge_one: 'As of yesterday',
     odometerAge_other: 'As of {{value}} days ago',
-    odometerOptional: 'Empty is fine if unknown',
+    odometerOptional: 'Leave empty if unknown',
     useEstimate: 'Use estimate: {{odometer}}',
     totalHint: 'Total · tap to edit',
     editTotal: 'Edit total, {{amount}}',
@@ -59,7 +58,7 @@ export const record = {
     cost: 'Cost each',
     quantityTimesCost: '{{quantity}} × {{cost}}',
     remove: 'Remove part',
-    quantityNotInteger: 'Use a whole number. For 4.5 quarts, enter 1 with the whole amount.',
+    quantityNotInteger: 'Whole numbers only. For 4.5 qt, enter 1 with the whole amount.',
     limitReached: 'A record holds up to {{limit}} parts.',
   },
   detail: {
