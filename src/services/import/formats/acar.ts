@@ -3,6 +3,7 @@ import { findDateOrder } from '../values/dates';
 import { findDistanceUnit } from '../values/units';
 import type { FormatAdapter, SourceEntry, SourceTable } from './sourceFormat';
 import {
+  defineSkippedTable,
   defineSourceTable,
   filterSections,
   findColumnIndex,
@@ -83,6 +84,7 @@ export const acarAdapter: FormatAdapter = {
       tables: [
         ...filterSections(sections, /^fill up records$/).map(defineFuelTable),
         ...filterSections(sections, /^(event|service|expense) records$/).map(defineCostTable),
+        ...filterSections(sections, /^trip records$/).map(defineSkippedTable),
       ],
       vehicles: vehicles.map(({ unitName, ...vehicle }) => ({
         ...vehicle,

@@ -1,12 +1,10 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
-import { MAX_CALENDAR_DATE } from '@/domain/calendarDate';
-
 import type { Row } from '../file/parseRows';
 import { normalizeLabel } from '../text/normalizeLabel';
-import { parseDateCell } from '../values/dates';
+import { isDateCell } from '../values/dates';
 import { isBlankCell, parseAmountCell, parseOdometerCell } from '../values/numbers';
-import { LEADING_ROW_COUNT, type Table } from './tables';
+import { countFilledCells, LEADING_ROW_COUNT, type Table } from './tables';
 
 export const COLUMN_FIELDS = [
   'date',
@@ -106,12 +104,6 @@ const ASSIGNMENT_ORDER: ColumnField[] = [
 
 const NUMERIC_FIELDS: ColumnField[] = ['partsCost', 'labor', 'fuelVolume'];
 
-export function isDateCell(text: string): boolean {
-  const readings = parseDateCell(text, MAX_CALENDAR_DATE);
-  // A bare number may be a date's serial number, but more often it is an odometer value.
-  return !/^[\d]+([.,]\d+)?$/.test(text) && Object.values(readings).some((date) => date !== null);
-}
-
 function isAmountCell(text: string): boolean {
   return parseAmountCell(text, null) !== null;
 }
@@ -126,7 +118,6 @@ function countFieldHeaders(cells: string[]): number {
 /** Finds the header below any title rows. A sheet without one gets empty column names. */
 export function findSheetTable(rows: Row[]): Table {
   const leadingRows = rows.slice(0, LEADING_ROW_COUNT);
-  const countFilledCells = ({ cells }: Row): number => cells.filter((cell) => cell !== '').length;
   const columnCount = Math.max(0, ...leadingRows.map(countFilledCells));
   const isWide = (row: Row): boolean => countFilledCells(row) > columnCount / 2;
 

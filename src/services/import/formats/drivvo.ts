@@ -1,7 +1,8 @@
 import { normalizeLabel } from '../text/normalizeLabel';
+import { isDateCell } from '../values/dates';
 import { findDistanceUnit } from '../values/units';
 import type { FormatAdapter, SourceEntry, SourceTable } from './sourceFormat';
-import { filterSections, readTableRows, type Section, splitSections } from './tables';
+import { defineSkippedTable, readTableRows, type Section, splitSections } from './tables';
 
 const SECTION_MARKER = /^##?\s*\p{L}[\p{L} ]*$/u;
 
@@ -13,9 +14,6 @@ const VEHICLE_TITLE = /^(vehicle|veiculo|vehiculo|fahrzeug|vehicule|veicolo)s?$/
 const UNUSED_TITLE =
   /^(income|receita|ingreso|einnahmen?|route|percurso|ruta|recorrido|reminder|lembrete)s?$/;
 
-/** The odometer's header ends with its unit in every language. */
-const ODOMETER_HEADER = /\((km|mi|км|миль?)\)$/i;
-
 /** Only the fuel table is this wide. */
 const MIN_FUEL_COLUMN_COUNT = 18;
 
@@ -26,9 +24,15 @@ function decodeEscapes(text = ''): string {
   );
 }
 
-/** The odometer is the first column, or the second after the web export's vehicle name. */
-function findOdometerIndex({ header }: Section): number {
-  return header.slice(0, 2).findIndex((name) => ODOMETER_HEADER.test(name));
+/**
+ * The odometer is the first column, or the second after the web export's vehicle name. Its header
+ * ends with the unit in every known language, and the date follows it.
+ */
+function findOdometerIndex({ header, rows }: Section): number {
+  return [0, 1].findIndex(
+    (index) =>
+      /\(.+\)$/.test(header[index] ?? '') || isDateCell(rows[0]?.cells[index + 1] ?? ''),
+  );
 }
 
 /** Counted from the odometer. Later versions put a driver and a payment method before the notes. */
@@ -40,15 +44,14 @@ function getNotesOffset(columnCount: number, isService: boolean): number {
 /** Headers are translated, so the columns are read by position. */
 function defineSectionTable(section: Section): SourceTable {
   const { header, rows } = section;
-  const title = normalizeLabel(section.title);
   const odometerIndex = findOdometerIndex(section);
   const unit = findDistanceUnit(header[odometerIndex]);
   const columnCount = header.filter((name) => name !== '').length - odometerIndex;
-  const isFuel = FUEL_TITLE.test(title) || columnCount >= MIN_FUEL_COLUMN_COUNT;
-  const isService = SERVICE_TITLE.test(title);
+  const isFuel = hasTitle(section, FUEL_TITLE) || columnCount >= MIN_FUEL_COLUMN_COUNT;
+  const isService = hasTitle(section, SERVICE_TITLE);
   const notesOffset = getNotesOffset(columnCount, isService);
   // A section in an unknown language is offered under its own title, unselected.
-  const unknownTitle = EXPENSE_TITLE.test(title) ? null : section.title.replace(/^#+\s*/, '');
+  const unknownTitle = hasTitle(section, EXPENSE_TITLE) ? null : section.title;
 
   function readEntry(cells: string[]): SourceEntry {
     const readCell = (offset: number): string => decodeEscapes(cells[odometerIndex + offset]);
@@ -70,20 +73,35 @@ function defineSectionTable(section: Section): SourceTable {
   return { header, rows, readEntry };
 }
 
+function hasTitle(section: Section, ...patterns: RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(normalizeLabel(section.title)));
+}
+
+function isVehicleSection(section: Section): boolean {
+  return hasTitle(section, VEHICLE_TITLE);
+}
+
 function isEntrySection(section: Section): boolean {
-  const title = normalizeLabel(section.title);
-  return findOdometerIndex(section) >= 0 && !VEHICLE_TITLE.test(title) && !UNUSED_TITLE.test(title);
+  return findOdometerIndex(section) >= 0 && !hasTitle(section, VEHICLE_TITLE, UNUSED_TITLE);
+}
+
+function hasKnownShape(section: Section): boolean {
+  return (
+    hasTitle(section, FUEL_TITLE, SERVICE_TITLE, EXPENSE_TITLE) ||
+    section.header.length >= MIN_FUEL_COLUMN_COUNT
+  );
 }
 
 export const drivvoAdapter: FormatAdapter = {
-  matchesRows(rows) {
-    const sections = splitSections(rows, SECTION_MARKER);
-    return sections.some(isEntrySection) || filterSections(sections, VEHICLE_TITLE).length > 0;
-  },
+  // A comment line above someone's own sheet looks like a marker, so the layout must fit too.
+  matchesRows: (rows) =>
+    splitSections(rows, SECTION_MARKER).some(
+      (section) => isVehicleSection(section) || (isEntrySection(section) && hasKnownShape(section)),
+    ),
 
   readLayout(rows) {
     const sections = splitSections(rows, SECTION_MARKER);
-    const vehicles = readTableRows(filterSections(sections, VEHICLE_TITLE)[0], {
+    const vehicles = readTableRows(sections.find(isVehicleSection), {
       name: /./,
       make: /^(manufacturer|fabricante|marca|hersteller)$/,
       model: /^(model|modelo|modell)$/,
@@ -91,7 +109,9 @@ export const drivvoAdapter: FormatAdapter = {
       year: /^(year|ano|jahr)$/,
     });
     return {
-      tables: sections.filter(isEntrySection).map(defineSectionTable),
+      tables: sections
+        .filter((section) => !isVehicleSection(section))
+        .map((section) => (isEntrySection(section) ? defineSectionTable : defineSkippedTable)(section)),
       vehicles: vehicles.map((vehicle) => {
         const name = decodeEscapes(vehicle.name);
         return { ...vehicle, name, key: name };

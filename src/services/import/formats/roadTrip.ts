@@ -2,7 +2,7 @@ import { normalizeLabel } from '../text/normalizeLabel';
 import { HOME_CURRENCY } from '../values/currencies';
 import { findDistanceUnit } from '../values/units';
 import type { FormatAdapter, SourceEntry, SourceTable } from './sourceFormat';
-import { filterSections, findColumnIndex, type Section, splitSections } from './tables';
+import { defineSkippedTable, filterSections, findColumnIndex, type Section, splitSections } from './tables';
 
 const SIGNATURE = /^road trip csv/i;
 const SECTION_MARKER =
@@ -71,6 +71,7 @@ export const roadTripAdapter: FormatAdapter = {
         ...filterSections(sections, /^(fuel records|kraftstoff)$/).map(defineFuelTable),
         ...filterSections(sections, /^(maintenance records|wartung)$/).map(defineMaintenanceTable),
         ...filterSections(sections, /^(valuations|bewertung)/).map(defineValuationTable),
+        ...filterSections(sections, /^(road trips|touren|tire log|reifen)/).map(defineSkippedTable),
       ],
       vehicles: [{ key: '', name, unit: findDistanceUnit(unitName) }],
     };

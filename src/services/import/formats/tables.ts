@@ -13,7 +13,7 @@ export interface Table {
 }
 
 export interface Section extends Table {
-  /** The marker's text, as the file spells it. */
+  /** The marker's text, without leading number signs. */
   title: string;
 }
 
@@ -75,21 +75,35 @@ export function defineSingleTableAdapter(
 }
 
 /** The text of a row whose only non-empty cell is its first. Spreadsheets pad such rows. */
-export function getLoneCell({ cells }: Row): string | null {
+function getLoneCell({ cells }: Row): string | null {
   return cells.every((cell, index) => index === 0 || cell === '') ? (cells[0] ?? null) : null;
 }
 
-/** Splits at rows whose lone cell matches `marker`. The row after a marker is its header. */
+export function countFilledCells({ cells }: Row): number {
+  return cells.filter((cell) => cell !== '').length;
+}
+
+/** The header is the first row that is about as wide as the table, which a title row is not. */
+function buildSection(title: string, rows: Row[]): Section {
+  const cellCounts = rows.slice(0, LEADING_ROW_COUNT).map(countFilledCells);
+  const headerIndex = cellCounts.findIndex((count) => count > Math.max(...cellCounts) / 2);
+  return { title, header: rows[headerIndex]?.cells ?? [], rows: rows.slice(headerIndex + 1) };
+}
+
+/** Splits at rows whose lone cell matches `marker`. */
 export function splitSections(rows: Row[], marker: RegExp): Section[] {
-  const sections: Section[] = [];
+  const groups: { title: string; rows: Row[] }[] = [];
   for (const row of rows) {
     const title = getLoneCell(row);
-    const section = sections.at(-1);
-    if (title !== null && marker.test(title)) sections.push({ title, header: [], rows: [] });
-    else if (section?.header.length === 0) section.header = row.cells;
-    else section?.rows.push(row);
+    if (title !== null && marker.test(title)) groups.push({ title, rows: [] });
+    else groups.at(-1)?.rows.push(row);
   }
-  return sections;
+  return groups.map((group) => buildSection(group.title.replace(/^#+\s*/, ''), group.rows));
+}
+
+/** Lists the rows of a section that holds neither costs nor readings as skipped. */
+export function defineSkippedTable({ title, header, rows }: Section): SourceTable {
+  return { header, rows, readEntry: () => ({ kind: 'other', date: '', description: title }) };
 }
 
 /** `pattern` is tested against the title after `normalizeLabel`. */

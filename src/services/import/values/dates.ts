@@ -1,4 +1,4 @@
-import { addDays, createCalendarDate, getYear } from '@/domain/calendarDate';
+import { addDays, createCalendarDate, getYear, MAX_CALENDAR_DATE } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/domain/model';
 import { normalizeNumberText } from '@/domain/numberText';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -103,3 +103,10 @@ export function parseDateCell(text: string, currentDate: CalendarDate): DateRead
     yearFirst: yearFirst !== null && yearFirst <= currentDate ? yearFirst : null,
   };
 }
+
+export function isDateCell(text: string): boolean {
+  const readings = parseDateCell(text, MAX_CALENDAR_DATE);
+  // A bare number may be a date's serial number, but more often it is an odometer value.
+  return !/^\d+([.,]\d+)?$/.test(text) && Object.values(readings).some((date) => date !== null);
+}
+
