@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProSettingsSection } from '@/components/billing/ProSettingsSection';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AccountSummary } from '@/components/settings/AccountSummary';
+import { DataSection } from '@/components/settings/DataSection';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
 import { BackupSettingsSection } from '@/components/sync/BackupSettingsSection';
 import { Screen } from '@/components/ui';
@@ -16,6 +17,7 @@ export function SettingsPage(): ReactElement {
       <BackupSettingsSection />
       <ProSettingsSection />
       <PreferencesSection />
+      <DataSection />
       <LegalLinks pages={['support', 'privacy', 'terms', 'about']} />
     </Screen>
   );
