@@ -99,6 +99,7 @@ function SheetPanel({ isVisible, title, onClose, children }: BottomSheetProps): 
           ]}
         >
           <Animated.View
+            testID="bottom-sheet"
             onAccessibilityEscape={onClose}
             style={[
               styles.sheet,

@@ -22,6 +22,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Segments are equally wide unless a label needs more. The remaining 10% is for the gaps.
+  const minWidth = `${90 / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -34,6 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              { minWidth },
               isSelected
                 ? { backgroundColor: colors.primaryTint, borderColor: colors.primaryText }
                 : { backgroundColor: colors.surfaceRaised, borderColor: colors.surfaceRaised },
@@ -54,7 +57,6 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: 60,
     justifyContent: 'center',
     padding: spacing.xs,
     borderWidth: 1,

@@ -54,6 +54,7 @@ export function StatRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, flexShrink: 1 },
+  // The minimum width lines up the columns of cards whose values differ in length.
+  stat: { flexGrow: 1, flexShrink: 1, minWidth: '29%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
 });
