@@ -7,8 +7,8 @@ import { en } from './locales/en';
 
 /** A singular may spell out its number, so `count` is not compared. */
 function listPlaceholders(messages: object): Record<string, string[]> {
-  return mapValues(flattenObject(messages), (message: string) =>
-    [...new Set(message.match(/(?<={{)(?!count\b)\w+/g))].sort(),
+  return mapValues(flattenObject(messages), (message) =>
+    [...new Set(String(message).match(/(?<={{)(?!count\b)\w+/g))].sort(),
   );
 }
 

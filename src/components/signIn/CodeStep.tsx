@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CodeField } from '@/components/account/CodeField';
@@ -20,11 +19,9 @@ interface CodeStepProps {
 export function CodeStep({ email, isOpening, onVerified }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const { form, submit, isSubmitting, errorMessage } = useCodeForm(email, onVerified);
-  const currentCode = useWatch({ control: form.control, name: 'code' });
 
-  // The mask drops a seventh digit, which must not spend another attempt on the same code.
   function submitCompleteCode(code: string): void {
-    if (code.length === CODE_LENGTH && code !== currentCode) submit();
+    if (code.length === CODE_LENGTH) submit();
   }
 
   return (

@@ -65,8 +65,10 @@ export function TextField({
     cursorColor: colors.primaryText,
     ...props,
     style: [styles.input, props.multiline && styles.multiline, { color: colors.text }, inputStyle],
-    // MaskInput passes further arguments, which a form library's handler must not receive.
-    onChangeText: (text: string) => onChangeText?.(text),
+    // A character that the mask drops is no change, so it must not clear the field's error.
+    onChangeText: (text: string) => {
+      if (!mask || text !== props.value) onChangeText?.(text);
+    },
     onFocus: (event: Parameters<NonNullable<typeof onFocus>>[0]) => {
       setIsFocused(true);
       onFocus?.(event);
