@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import type { Stored } from '@/db/syncedRows';
 import type { VehicleSummary } from '@/db/vehicles/vehicleQueries';
+import { countDaysBetween } from '@/domain/calendarDate';
 import type { OdometerReading } from '@/domain/model';
 import { useReadingForm, useReadingSave } from '@/hooks/odometer/useReadingForm';
 import { useReadings } from '@/hooks/odometer/useReadings';
@@ -38,6 +39,17 @@ export function OdometerLog({ summary }: { summary: VehicleSummary }): ReactElem
   const form = useReadingForm(null);
   const { discardSheet, leaveForm } = useDiscardConfirmation(form.formState.isDirty);
   const saver = useReadingSave(vehicle, null, () => leaveForm());
+
+  function describeProgress(
+    reading: OdometerReading,
+    previous: OdometerReading | undefined,
+  ): string | undefined {
+    if (!previous || previous.value >= reading.value) return undefined;
+    return t('odometer.progress', {
+      distance: formatDistance(reading.value - previous.value, vehicle.unit),
+      count: Math.max(1, countDaysBetween(previous.date, reading.date)),
+    });
+  }
 
   const header = (
     <View style={styles.header}>
@@ -63,6 +75,7 @@ export function OdometerLog({ summary }: { summary: VehicleSummary }): ReactElem
             <ListRow
               hasChevron
               title={formatDistance(item.value, vehicle.unit)}
+              subtitle={describeProgress(item, readings[index + 1])}
               detail={formatDate(item.date)}
               onPress={() => setEditedReading(item)}
             />

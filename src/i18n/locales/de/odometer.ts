@@ -7,6 +7,8 @@ export const odometer: Translation<'odometer'> = {
   currentHint: 'Bisher {{value}}',
   save: 'Stand speichern',
   readings: 'Bisherige Stände',
+  progress_one: '+{{distance}} an {{count}} Tag',
+  progress_other: '+{{distance}} in {{count}} Tagen',
   editReading: 'Stand bearbeiten',
   deleteReading: 'Stand löschen',
   readingDeleted: 'Stand gelöscht',

@@ -5,6 +5,8 @@ export const odometer = {
   currentHint: 'Now at {{value}}',
   save: 'Save reading',
   readings: 'Readings',
+  progress_one: '+{{distance}} in {{count}} day',
+  progress_other: '+{{distance}} in {{count}} days',
   editReading: 'Edit reading',
   deleteReading: 'Delete reading',
   readingDeleted: 'Reading deleted',
