@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { addDays } from '@/domain/calendarDate';
 import { evaluateItem } from '@/domain/itemHealth';
+import { evaluateVehicleHealth } from '@/domain/vehicleHealth';
 
 import { buildItemService, buildTrackedItem } from '../../dev/testing/trackedItems';
 import { createFormatter } from './formatter';
@@ -62,5 +63,26 @@ describe('describeScore', () => {
     expect(phrases.describeScore({ score, scoreTone: 'ok', knownCount, applicableCount: 8 })).toBe(
       expectedText,
     );
+  });
+});
+
+describe('describeWorstItem', () => {
+  const lastService = buildItemService(CURRENT_DATE, 0);
+  const oil = buildTrackedItem({ lastService });
+  const brakes = buildTrackedItem({ key: 'brakes', intervalDistance: 12_000, lastService });
+
+  it.each([
+    ['Health not set up yet', [buildTrackedItem()], 0],
+    ['Nothing due', [oil, brakes], 100],
+    ['Oil due in 1,000\u00a0km', [oil, brakes], 9000],
+    ['Oil overdue by 500\u00a0km · 1 more due', [brakes, oil], 10_500],
+  ])('says "%s"', (expectedText, items, currentOdometer) => {
+    const health = evaluateVehicleHealth(
+      { powertrain: 'petrol', currentOdometer },
+      items,
+      CURRENT_DATE,
+    );
+
+    expect(phrases.describeWorstItem(health, 'km')).toBe(expectedText);
   });
 });
