@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, Field, FormScreen, useDiscardConfirmation } from '@/components/ui';
+import { Chip, ChipGroup, Field, FormScreen } from '@/components/ui';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import { buildBlankCustomItem, listItemPresets } from '@/domain/customItems';
 import { isItemNameUsed } from '@/hooks/health/itemFormSchema';
@@ -18,8 +18,7 @@ export function CustomItemForm({ summary }: { summary: VehicleHealthSummary }): 
   const { createUuid } = useServices();
   const { vehicle, health } = summary;
   const [blankItem] = useState(() => buildBlankCustomItem(createUuid(), vehicle.id));
-  const itemForm = useItemForm(blankItem, health.items, () => leaveForm());
-  const { discardSheet, leaveForm } = useDiscardConfirmation(itemForm.hasChanges);
+  const itemForm = useItemForm(blankItem, health.items);
   const enteredName = useWatch({ control: itemForm.control, name: 'name' });
   const presets = listItemPresets(vehicle.powertrain)
     .map((preset) => ({ ...preset, name: t(`health.presets.${preset.key}`) }))
@@ -54,7 +53,7 @@ export function CustomItemForm({ summary }: { summary: VehicleHealthSummary }): 
         </Field>
       )}
       <ItemFormFields control={itemForm.control} unit={vehicle.unit} hasName hasInitialDueDate />
-      {discardSheet}
+      {itemForm.discardSheet}
     </FormScreen>
   );
 }

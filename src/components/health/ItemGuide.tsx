@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import {
-  Button,
-  FormScreen,
-  ListGroup,
-  Notice,
-  Section,
-  useDiscardConfirmation,
-  useToast,
-} from '@/components/ui';
+import { Button, FormScreen, ListGroup, Notice, Section } from '@/components/ui';
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import type { Stored } from '@/db/syncedRows';
@@ -38,14 +29,9 @@ interface ItemGuideProps {
 export function ItemGuide({ summary, item, onDelete }: ItemGuideProps): ReactElement {
   const { t } = useTranslation();
   const phrases = useHealthPhrases();
-  const showToast = useToast();
   const { vehicle, currentOdometer, health } = summary;
   const itemHealth = evaluateItem(item, currentOdometer, useCurrentDate());
-  const itemForm = useItemForm(item, health.items, () => {
-    Keyboard.dismiss();
-    showToast({ message: t('health.form.saved') });
-  });
-  const { discardSheet } = useDiscardConfirmation(itemForm.hasChanges);
+  const itemForm = useItemForm(item, health.items);
   const isCustom = !isStandardItemKey(item.key);
 
   return (
@@ -89,7 +75,7 @@ export function ItemGuide({ summary, item, onDelete }: ItemGuideProps): ReactEle
           onPress={() => onDelete()}
         />
       )}
-      {discardSheet}
+      {itemForm.discardSheet}
     </FormScreen>
   );
 }

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import { useDiscardConfirmation, useToast } from '@/components/ui';
 import { saveHealthItems } from '@/db/health/healthItemWrites';
 import type { Edit } from '@/db/syncedRows';
 import type { HealthItem } from '@/domain/model';
@@ -21,6 +23,7 @@ import {
 export interface ItemForm {
   control: UseFormReturn<ItemFormValues, unknown, HealthItem>['control'];
   hasChanges: boolean;
+  discardSheet: ReactElement;
   isSaving: boolean;
   hasSaveFailed: boolean;
   submit: () => void;
@@ -29,14 +32,11 @@ export interface ItemForm {
   revertChanges: () => void;
 }
 
-/** `onSaved` may leave the form open; it then follows `item` until the next edit. */
-export function useItemForm(
-  item: Edit<HealthItem>,
-  vehicleItems: HealthItem[],
-  onSaved: () => void,
-): ItemForm {
+/** Saving a new item, which has no revision, closes the screen. For a stored item it stays open. */
+export function useItemForm(item: Edit<HealthItem>, vehicleItems: HealthItem[]): ItemForm {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const showToast = useToast();
   const schemas = useFieldSchemas();
   // The version that the edit is based on. A sync must not replace it under unsaved input.
   const [baseItem, setBaseItem] = useState(item);
@@ -46,21 +46,27 @@ export function useItemForm(
   });
   const hasChanges = form.formState.isDirty;
   if (!hasChanges && baseItem !== item) setBaseItem(item);
+  const { discardSheet, leaveForm } = useDiscardConfirmation(hasChanges);
 
   const formSave = useFormSave<HealthItem>({
     write: (transaction, editedItem) =>
       saveHealthItems(transaction, [{ ...editedItem, revision: baseItem.revision }]),
     onSaved(editedItem) {
+      if (baseItem.revision === undefined) {
+        leaveForm();
+        return;
+      }
       form.reset(getItemFormValues(editedItem, formatter));
-      // A new item's form closes, and stays locked so that a double tap saves once.
-      if (baseItem.revision !== undefined) formSave.reset();
-      onSaved();
+      formSave.reset();
+      Keyboard.dismiss();
+      showToast({ message: t('health.form.saved') });
     },
   });
 
   return {
     control: form.control,
     hasChanges,
+    discardSheet,
     isSaving: formSave.isSaving,
     hasSaveFailed: formSave.error !== null,
     submit: () => void form.handleSubmit(formSave.save)(),
