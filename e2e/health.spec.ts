@@ -44,9 +44,9 @@ test('the first setup and a custom item put a vehicle on the due list', async ({
 
   await app.navigate('/due');
   await expect(
-    page.getByRole('button', { name: 'Log it: Suspension · Daily Civic' }),
+    page.getByRole('button', { name: 'Log it: Daily Civic · Suspension' }),
   ).toBeVisible();
   await expect(
-    page.getByRole('button', { name: 'Log it: Inspection · Daily Civic' }),
+    page.getByRole('button', { name: 'Log it: Daily Civic · Inspection' }),
   ).toBeVisible();
 });

@@ -18,7 +18,7 @@ it.each([
 it.each([
   [{}, 'default'],
   [{ intervalDays: 180 }, 'owner'],
-  [{ key: 'custom' }, 'owner'],
+  [{ key: 'custom' }, 'custom'],
   [{ source: 'manufacturer' }, 'manual'],
 ] as const)('maps oil with %j to the origin %s', (overrides, origin) => {
   expect(getIntervalOrigin(buildTrackedItem(overrides), 'km')).toBe(origin);

@@ -26,13 +26,13 @@ export function getGuideTopic(
   return itemKey === 'spark_plugs' && fuel === 'diesel' ? 'glow_plugs' : itemKey;
 }
 
-/** Splits the source `general` into the default intervals and intervals that the owner chose. */
+/** Splits the source `general` into default intervals, edited ones and those of a custom item. */
 export function getIntervalOrigin(
   item: HealthItem,
   unit: DistanceUnit,
-): 'manual' | 'default' | 'owner' {
+): 'manual' | 'default' | 'owner' | 'custom' {
   if (item.source === 'manufacturer') return 'manual';
-  if (!isStandardItemKey(item.key)) return 'owner';
+  if (!isStandardItemKey(item.key)) return 'custom';
   const { intervalDistance, intervalDays } = getGeneralIntervals(item.key, unit);
   const isDefault =
     item.intervalDistance === intervalDistance && item.intervalDays === intervalDays;

@@ -26,8 +26,8 @@ it('lists the due items of unsold vehicles, worst first', async () => {
 
   const buttons = await screen.findAllByRole('button', { name: /^Log it/ });
   expect(buttons).toHaveLength(3);
-  expect(buttons[0]).toHaveAccessibleName('Log it: Oil · Van 3');
-  expect(buttons[1]).toHaveAccessibleName('Log it: Oil · Van 2');
+  expect(buttons[0]).toHaveAccessibleName('Log it: Van 3 · Oil');
+  expect(buttons[1]).toHaveAccessibleName('Log it: Van 2 · Oil');
   expect(screen.getByText('Overdue by 300 km')).toBeOnTheScreen();
 });
 

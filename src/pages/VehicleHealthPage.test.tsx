@@ -45,7 +45,7 @@ it('acceptance 12: deleting the only brake record makes brakes unknown', async (
   await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
   expect(
-    await screen.findByLabelText('Brakes, Unknown, Add the last service to track it'),
+    await screen.findByLabelText('Brakes, Unknown, Not logged yet · interval 40,000 km'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Not enough data')).toBeOnTheScreen();
 });

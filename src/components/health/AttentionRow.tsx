@@ -21,7 +21,7 @@ export function AttentionRow({ item, unit, vehicleName }: AttentionRowProps): Re
   const { t } = useTranslation();
   const phrases = useHealthPhrases();
   const itemName = getItemName(item, t);
-  const title = vehicleName === undefined ? itemName : `${itemName} · ${vehicleName}`;
+  const title = vehicleName === undefined ? itemName : `${vehicleName} · ${itemName}`;
   return (
     <ListRow
       title={title}

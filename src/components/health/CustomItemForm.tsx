@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup, Field, FormScreen } from '@/components/ui';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
@@ -8,6 +9,7 @@ import { buildBlankCustomItem, listItemPresets } from '@/domain/customItems';
 import { isItemNameUsed } from '@/hooks/health/itemFormSchema';
 import { useItemForm } from '@/hooks/health/useItemForm';
 import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme';
 
 import { ItemFormFields } from './ItemFormFields';
 import { ItemFormFooter } from './ItemFormFooter';
@@ -31,7 +33,11 @@ export function CustomItemForm({ summary }: { summary: VehicleHealthSummary }): 
       footer={<ItemFormFooter itemForm={itemForm} />}
     >
       {presets.length > 0 && (
-        <Field label={t('health.custom.presets')} hint={t('health.custom.presetsHint')}>
+        <Field
+          label={t('health.custom.presets')}
+          hint={t('health.custom.presetsHint')}
+          style={styles.presets}
+        >
           <ChipGroup label={t('health.custom.presets')} role="radiogroup">
             {presets.map(({ key, name, distance, days }) => (
               <Chip
@@ -57,3 +63,7 @@ export function CustomItemForm({ summary }: { summary: VehicleHealthSummary }): 
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  presets: { gap: spacing.sm },
+});

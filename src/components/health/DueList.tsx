@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   EmptyState,
@@ -27,6 +28,21 @@ export function DueList({ summaries }: { summaries: VehicleHealthSummary[] }): R
       .map((dueItem, index, section) => ({ ...dueItem, index, sectionSize: section.length })),
   );
 
+  const prompt = <StaleOdometerPrompt summaries={summaries} />;
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.empty, padding]}>
+        {prompt}
+        <EmptyState
+          icon="checkmark-circle-outline"
+          tone="success"
+          title={t('health.attention.nothingDue')}
+          message={t('health.due.emptyMessage')}
+        />
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -34,15 +50,7 @@ export function DueList({ summaries }: { summaries: VehicleHealthSummary[] }): R
       getItemType={({ index }) => (index === 0 ? 'sectionStart' : 'row')}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
-      ListHeaderComponent={<StaleOdometerPrompt summaries={summaries} />}
-      ListEmptyComponent={
-        <EmptyState
-          icon="checkmark-circle-outline"
-          tone="success"
-          title={t('health.attention.nothingDue')}
-          message={t('health.due.emptyMessage')}
-        />
-      }
+      ListHeaderComponent={prompt}
       renderItem={({ item: { vehicle, item, index, sectionSize } }) => (
         <>
           {index === 0 && (
@@ -59,3 +67,7 @@ export function DueList({ summaries }: { summaries: VehicleHealthSummary[] }): R
     />
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+});

@@ -30,7 +30,11 @@ export function HealthItemRow({ item, unit, usage }: HealthItemRowProps): ReactE
   const name = getItemName(item, t);
   const tone = STATUS_TONES[item.status];
 
-  const details = [phrases.describeRemaining(item, unit)];
+  const details = [
+    item.missingInput === 'service'
+      ? t('health.page.notLogged', { intervals: phrases.describeIntervals(item, unit) })
+      : phrases.describeRemaining(item, unit),
+  ];
   // An item with a calendar interval already shows its remaining time.
   const forecast = item.calendar === null ? forecastDueDate(item, usage) : null;
   if (forecast !== null && forecast.date > currentDate) {
@@ -52,7 +56,7 @@ export function HealthItemRow({ item, unit, usage }: HealthItemRowProps): ReactE
           </Text>
           <StatusBadge status={item.status} variant="plain" />
         </View>
-        <ProgressBar value={item.wear} tone={tone} />
+        {item.status !== 'unknown' && <ProgressBar value={item.wear} tone={tone} />}
         <Text variant="caption" tone="subtle">
           {details.join(' · ')}
         </Text>

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/FieldRow';
 import { FormTextField } from '@/components/form/FormTextField';
 import { IntegerField } from '@/components/form/IntegerField';
-import { ListGroup, OptionRow, SegmentedControl, Text } from '@/components/ui';
+import { Field, ListGroup, OptionRow, SegmentedControl } from '@/components/ui';
 import { DURATION_UNITS } from '@/domain/duration';
 import type { DistanceUnit } from '@/domain/model';
 import type { ItemForm } from '@/hooks/health/useItemForm';
+import { spacing } from '@/theme';
 
 interface ItemFormFieldsProps {
   control: ItemForm['control'];
@@ -31,14 +32,14 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
   return (
     <>
       {hasName && <FormTextField control={control} name="name" label={t('health.form.name')} />}
-      <FieldRow>
-        <IntegerField
-          control={control}
-          name="distance"
-          label={t('health.form.distance')}
-          placeholder={t('health.form.notSet')}
-          suffix={unit}
-        />
+      <IntegerField
+        control={control}
+        name="distance"
+        label={t('health.form.distance')}
+        placeholder={t('health.form.notSet')}
+        suffix={unit}
+      />
+      <Field hint={t('health.form.intervalHint')} style={styles.time}>
         <IntegerField
           control={control}
           name="durationCount"
@@ -48,19 +49,16 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
             count: Number(durationCount) || 0,
           })}
         />
-      </FieldRow>
-      <SegmentedControl
-        label={t('health.form.durationUnit')}
-        options={DURATION_UNITS.map((value) => ({
-          value,
-          label: t(`health.form.durationUnitOptions.${value}`),
-        }))}
-        value={durationUnit.value}
-        onChange={durationUnit.onChange}
-      />
-      <Text variant="caption" tone="subtle">
-        {t('health.form.intervalHint')}
-      </Text>
+        <SegmentedControl
+          label={t('health.form.durationUnit')}
+          options={DURATION_UNITS.map((value) => ({
+            value,
+            label: t(`health.form.durationUnitOptions.${value}`),
+          }))}
+          value={durationUnit.value}
+          onChange={durationUnit.onChange}
+        />
+      </Field>
       <ListGroup>
         <OptionRow
           role="checkbox"
@@ -82,3 +80,7 @@ export function ItemFormFields(props: ItemFormFieldsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { gap: spacing.sm },
+});

@@ -6,7 +6,7 @@ import { useCurrentDate } from '@/contexts/CurrentDateContext';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import type { Stored } from '@/db/syncedRows';
 import { getGuideTopic, getIntervalOrigin } from '@/domain/guideTopic';
-import { evaluateItem, type TrackedItem } from '@/domain/itemHealth';
+import { evaluateItem, hasInterval, type TrackedItem } from '@/domain/itemHealth';
 import { isStandardItemKey } from '@/domain/model';
 import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { useItemForm } from '@/hooks/health/useItemForm';
@@ -32,6 +32,7 @@ export function ItemGuide({ summary, item, onDelete }: ItemGuideProps): ReactEle
   const { vehicle, currentOdometer, health } = summary;
   const itemHealth = evaluateItem(item, currentOdometer, useCurrentDate());
   const itemForm = useItemForm(item, health.items);
+  const origin = getIntervalOrigin(item, vehicle.unit);
   const isCustom = !isStandardItemKey(item.key);
 
   return (
@@ -49,11 +50,15 @@ export function ItemGuide({ summary, item, onDelete }: ItemGuideProps): ReactEle
         />
       )}
       <Section title={t('health.guide.interval')}>
-        <Notice
-          icon={item.source === 'manufacturer' ? 'book-outline' : undefined}
-          title={t(`health.source.${item.source}`)}
-          message={t(`health.guide.origin.${getIntervalOrigin(item, vehicle.unit)}`)}
-        />
+        {hasInterval(item) && (
+          <Notice
+            icon={origin === 'manual' ? 'book-outline' : undefined}
+            title={t(
+              origin === 'custom' ? 'health.guide.ownInterval' : `health.source.${item.source}`,
+            )}
+            message={t(`health.guide.origin.${origin}`)}
+          />
+        )}
         <ItemFormFields
           control={itemForm.control}
           unit={vehicle.unit}

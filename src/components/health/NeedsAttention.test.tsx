@@ -4,6 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle } from '../../../dev/testing/builders';
+import { fillTotal } from '../../../dev/testing/recordForm';
 import { startTestApp } from '../../../dev/testing/testApp';
 
 async function startWithOverdueOil(overrides: Partial<Vehicle> = {}) {
@@ -20,7 +21,7 @@ it('logs a due oil change in four taps from Garage', async () => {
 
   await userEvent.press(await screen.findByText('Oil overdue by 336 km'));
   await userEvent.press(await screen.findByRole('button', { name: 'Log it: Oil' }));
-  await userEvent.type(await screen.findByLabelText(/^Total/), '68.95');
+  await fillTotal('68.95');
   await userEvent.press(screen.getByRole('button', { name: 'Save record' }));
 
   expect(await screen.findByText('Oil due in 10,000 km')).toBeOnTheScreen();

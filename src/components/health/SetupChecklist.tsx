@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,18 +6,16 @@ import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import { hasInterval, type ItemHealth } from '@/domain/itemHealth';
 import { isStandardItemKey } from '@/domain/model';
 import { compareChecklistOrder, listSetupItems } from '@/domain/vehicleHealth';
-import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { getItemName } from '@/i18n/healthPhrases';
 
-import { getItemIcon, STATUS_TONES } from './healthAppearance';
+import { getItemIcon } from './healthAppearance';
+import { HealthItemRow } from './HealthItemRow';
 import { SetupButtons } from './SetupButtons';
-import { StatusBadge } from './StatusBadge';
 import { useSetupSheet } from './useSetupSheet';
 
 /** Keeps the checklist order, so that no row moves when an item gets its status. */
 export function SetupChecklist({ summary }: { summary: VehicleHealthSummary }): ReactElement {
   const { t } = useTranslation();
-  const phrases = useHealthPhrases();
   const { vehicle, health } = summary;
   const { openSetup, setupSheet } = useSetupSheet(vehicle);
   const pendingItems = listSetupItems(health);
@@ -27,24 +24,17 @@ export function SetupChecklist({ summary }: { summary: VehicleHealthSummary }): 
     .sort(compareChecklistOrder);
 
   function renderItem(item: ItemHealth): ReactElement {
-    const { lastService, status } = item;
-    const rowProps = {
-      title: getItemName(item, t),
-      icon: getItemIcon(item.key),
-      iconTone: STATUS_TONES[status],
-    };
-    return lastService === null ? (
-      <ListRow key={item.id} {...rowProps}>
+    return item.lastService === null ? (
+      <ListRow
+        key={item.id}
+        title={getItemName(item, t)}
+        icon={getItemIcon(item.key)}
+        iconTone="subtle"
+      >
         <SetupButtons item={item} openSetup={openSetup} />
       </ListRow>
     ) : (
-      <ListRow
-        key={item.id}
-        {...rowProps}
-        subtitle={phrases.describeRemaining(item, vehicle.unit)}
-        trailing={<StatusBadge status={status} variant="plain" />}
-        onPress={() => router.push(`/records/${lastService.recordId}`)}
-      />
+      <HealthItemRow key={item.id} item={item} unit={vehicle.unit} usage={null} />
     );
   }
 

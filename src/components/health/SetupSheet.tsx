@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IntegerField } from '@/components/form/IntegerField';
 import { OdometerWarningSheet } from '@/components/form/OdometerWarningSheet';
-import { BottomSheet, Button, Chip, ChipGroup, Field, Notice, Text } from '@/components/ui';
+import { BottomSheet, Button, Field, Notice, Text } from '@/components/ui';
 import type { SetupKind } from '@/domain/healthSetup';
 import type { HealthItem, Vehicle } from '@/domain/model';
 import { useSetupForm } from '@/hooks/health/useSetupForm';
@@ -60,19 +60,19 @@ export function SetupSheet({
           />
         )}
         {asksForOdometer && estimatedOdometer !== null && (
-          <ChipGroup>
-            <Chip
-              icon="calculator-outline"
-              label={t('health.setup.useEstimate', {
-                distance: formatter.formatDistance(estimatedOdometer, vehicle.unit),
-              })}
-              onPress={() =>
-                form.setValue('odometer', formatter.formatInteger(estimatedOdometer), {
-                  shouldValidate: true,
-                })
-              }
-            />
-          </ChipGroup>
+          <Button
+            variant="outline"
+            size="small"
+            icon="calculator-outline"
+            label={t('health.setup.useEstimate', {
+              distance: formatter.formatDistance(estimatedOdometer, vehicle.unit),
+            })}
+            onPress={() =>
+              form.setValue('odometer', formatter.formatInteger(estimatedOdometer), {
+                shouldValidate: true,
+              })
+            }
+          />
         )}
         {kind !== 'last_done' && (
           <Text variant="secondary" tone="subtle">

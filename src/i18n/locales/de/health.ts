@@ -75,6 +75,7 @@ export const health: Translation<'health'> = {
     title: 'Zustand',
     attention_one: '{{count}} Punkt steht an',
     attention_other: '{{count}} Punkte stehen an',
+    notLogged: 'Kein Eintrag · Intervall {{intervals}}',
     notApplicable: 'Entfällt',
     scoreExplanation:
       'Der Wert ist der Durchschnitt der bekannten Punkte der Checkliste: OK zählt 100, Bald fällig 60 und Überfällig 0. Er beruht auf deinem Serviceheft und ersetzt keine Prüfung.',
@@ -108,12 +109,15 @@ export const health: Translation<'health'> = {
     addOdometer: 'Kilometerstand ergänzen',
     logService: 'Service eintragen',
     interval: 'Intervall',
+    ownInterval: 'Dein eigenes Intervall',
     pastServices: 'Bisherige Services',
     origin: {
       default:
         'Ein übliches Intervall für die meisten Autos, nicht das deines Herstellers. Nennt dein Handbuch eines, trag es unten ein.',
       owner:
         'Dieses Intervall hast du gewählt. Es bleibt ein Richtwert, solange du „Aus meinem Handbuch“ nicht ankreuzt.',
+      custom:
+        'Dieses Intervall hast du gewählt. Kreuze „Aus meinem Handbuch“ an, wenn es vom Hersteller stammt.',
       manual: 'Dieses Intervall hast du aus dem Handbuch deines Fahrzeugs übernommen.',
     },
   },

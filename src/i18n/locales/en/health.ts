@@ -68,6 +68,7 @@ export const health = {
     title: 'Health',
     attention_one: '{{count}} needs attention',
     attention_other: '{{count}} need attention',
+    notLogged: 'Not logged yet · interval {{intervals}}',
     notApplicable: 'Not applicable',
     scoreExplanation:
       'The score is the average of the known checklist items: OK counts 100, Due soon 60 and Overdue 0. It reflects your log and is not an inspection.',
@@ -101,11 +102,13 @@ export const health = {
     addOdometer: 'Add the odometer',
     logService: 'Log a service',
     interval: 'Interval',
+    ownInterval: 'Your own interval',
     pastServices: 'Past services',
     origin: {
       default:
         'A typical interval for most cars, not your manufacturer’s. If your manual gives one, enter it below.',
       owner: 'You chose this interval. It stays general guidance unless you tick “From my manual”.',
+      custom: 'You chose this interval. Tick “From my manual” if the manufacturer gives it.',
       manual: 'You entered this interval from your vehicle’s manual.',
     },
   },
@@ -130,7 +133,7 @@ export const health = {
     initialDueDate: 'Next due date (optional)',
     initialDueDateHint: 'From a sticker or a letter. It counts until you log this item.',
     fromManual: 'From my manual',
-    fromManualHint: 'These figures are the manufacturer’s',
+    fromManualHint: 'These are the manufacturer’s figures',
     reset: 'Reset to general guidance',
     saved: 'Changes saved',
   },
@@ -170,7 +173,7 @@ export const health = {
   setup: {
     title: 'Set up health',
     introduction:
-      'Say roughly when each item was last done, and skip what you don’t know. Each answer is saved as a record with no cost.',
+      'Say roughly when each item was last done, and skip what you don’t know. Each answer becomes a record with no cost.',
     section: 'One by one',
     boughtNew: 'Bought new',
     boughtNewHint: 'All open items are still original',
