@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { jest } from '@jest/globals';
+import { NativeModules } from 'react-native';
 
 // These libraries have no native side under Jest. Each ships the mock that replaces it.
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,6 +11,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// On Android the date picker looks up its four dialogs on import, and it ships no mock for them.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 // Jest has no layout, so a FlashList gets a fixed viewport and row height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

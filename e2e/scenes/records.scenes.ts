@@ -67,13 +67,13 @@ defineScene('history-period', {
 defineScene('history-period-sheet', {
   dataset: 'sample',
   path: HISTORY_PATH,
-  prepare: ({ page }) => pressButton(page, 'Any date'),
+  prepare: ({ page }) => pressButton(page, 'All time'),
 });
 defineScene('history-custom-period', {
   dataset: 'sample',
   path: HISTORY_PATH,
   async prepare({ page }) {
-    await pressButton(page, 'Any date');
+    await pressButton(page, 'All time');
     await pressButton(page, 'Custom period');
   },
 });

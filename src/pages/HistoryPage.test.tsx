@@ -58,7 +58,7 @@ describe('with three records', () => {
 
   it('shows the distance and rate of a calendar year', async () => {
     await openHistory();
-    await pressControl('Any date');
+    await pressControl('All time');
     await pressControl('2026', 'radio');
 
     expect(listVisibleTitles()).toEqual(['Front brakes squealed', 'Wiper blades']);
@@ -68,7 +68,7 @@ describe('with three records', () => {
 
   it('filters by a custom period, whose end cannot precede its start', async () => {
     await openHistory();
-    await pressControl('Any date');
+    await pressControl('All time');
     await pressControl('Custom period');
     await fillField('From', '12/10/2026');
     await fillField('To', '12/09/2026');

@@ -21,7 +21,7 @@ export function HistoryPage(): ReactElement {
   const vehicles = useVehicles().data;
   const vehicle = vehicles?.find(({ id }) => id === vehicleId);
   const { selection, updateSelection, filter, isFiltered } = useHistoryFilter(vehicleId);
-  const pagesQuery = useHistoryPages(filter);
+  const { query: pagesQuery, ...paging } = useHistoryPages(filter);
   const summaryQuery = useHistorySummary(filter, vehicle?.unit ?? defaultUnit);
   if (vehicleId !== undefined && vehicles && !vehicle) return <NotFoundPage />;
 
@@ -74,7 +74,7 @@ export function HistoryPage(): ReactElement {
     >
       {!isLogEmpty && <HistoryFilters selection={selection} onChange={updateSelection} />}
       {pages && hasRecords && !hasError ? (
-        <HistoryList filter={filter} query={pagesQuery} pages={pages} summary={summaryQuery.data} />
+        <HistoryList filter={filter} pages={pages} summary={summaryQuery.data} {...paging} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
           {renderPlaceholder()}

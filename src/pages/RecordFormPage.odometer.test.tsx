@@ -63,7 +63,7 @@ describe('the date', () => {
       Platform.OS === 'android'
         ? openDialog.mock.calls[0]![0]
         : screen.UNSAFE_getByType(DateTimePicker).props;
-    act(() => onValueChange({}, new Date(2026, 10, 12, 23, 30)));
+    await act(async () => onValueChange({}, new Date(2026, 10, 12, 23, 30)));
 
     const hidden = { includeHiddenElements: true };
     expect(screen.getByDisplayValue('11/12/2026', hidden)).toBeOnTheScreen();

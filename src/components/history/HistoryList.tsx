@@ -15,13 +15,9 @@ import type { HistoryFilter } from '@/db/records/historyFilter';
 import type { HistoryPage } from '@/db/records/historyQueries';
 import type { RecordView } from '@/db/records/recordQueries';
 import { getMonth, type CalendarMonth } from '@/domain/calendarDate';
-import {
-  MAX_LOADED_PAGE_COUNT,
-  type HistoryPagesQuery,
-  type HistorySummary,
-} from '@/hooks/records/useHistory';
+import type { HistoryPages, HistorySummary } from '@/hooks/records/useHistory';
 import { useFormatter } from '@/hooks/useFormatter';
-import { spacing } from '@/theme';
+import { spacing, textStyles } from '@/theme';
 
 import { HistorySummaryHeader } from './HistorySummaryHeader';
 
@@ -43,15 +39,15 @@ function buildItems(pages: HistoryPage[]): HistoryItem[] {
   ]);
 }
 
-interface HistoryListProps {
+interface HistoryListProps extends Pick<HistoryPages, 'loadPage' | 'isAtPageLimit'> {
   filter: HistoryFilter;
-  query: HistoryPagesQuery;
   pages: HistoryPage[];
   /** Undefined while the totals load; the rows do not wait for them. */
   summary: HistorySummary | undefined;
 }
 
-export function HistoryList({ filter, query, pages, summary }: HistoryListProps): ReactElement {
+export function HistoryList(props: HistoryListProps): ReactElement {
+  const { filter, pages, summary, loadPage, isAtPageLimit } = props;
   const { formatMoney, formatMonth } = useFormatter();
   const isOneVehicle = filter.vehicleId !== undefined;
   const padding = useContentPadding({ hasFloatingAction: isOneVehicle });
@@ -81,8 +77,6 @@ export function HistoryList({ filter, query, pages, summary }: HistoryListProps)
     );
   }
 
-  // A page request would cancel a refetch that is under way, and leave outdated rows.
-  const fetchOptions = { cancelRefetch: false };
   return (
     <FlashList
       ref={list}
@@ -97,11 +91,11 @@ export function HistoryList({ filter, query, pages, summary }: HistoryListProps)
       contentContainerStyle={{ ...padding, paddingTop: 0 }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      // Only while pages are being dropped: otherwise it would scroll a new first record out of view.
-      maintainVisibleContentPosition={{ disabled: pages.length < MAX_LOADED_PAGE_COUNT }}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage(fetchOptions)}
+      // Only while pages are being evicted: otherwise it would scroll a new first record out of view.
+      maintainVisibleContentPosition={{ disabled: !isAtPageLimit }}
+      onEndReached={() => loadPage('older')}
       onEndReachedThreshold={2}
-      onStartReached={() => query.hasPreviousPage && query.fetchPreviousPage(fetchOptions)}
+      onStartReached={() => loadPage('newer')}
       onStartReachedThreshold={2}
     />
   );
@@ -109,6 +103,6 @@ export function HistoryList({ filter, query, pages, summary }: HistoryListProps)
 
 const styles = StyleSheet.create({
   // Reserves the line of the totals, which arrive after the rows.
-  header: { minHeight: spacing.md },
+  header: { minHeight: textStyles.secondary.lineHeight },
   month: { paddingTop: spacing.sm },
 });

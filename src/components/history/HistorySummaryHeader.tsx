@@ -19,7 +19,7 @@ export function HistorySummaryHeader({ summary }: { summary: HistorySummary }): 
   });
 
   return (
-    <View style={styles.header}>
+    <View>
       {distance !== null && (
         <Card style={styles.card}>
           <StatRow>
@@ -45,6 +45,5 @@ export function HistorySummaryHeader({ summary }: { summary: HistorySummary }): 
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: -spacing.sm },
   card: { marginBottom: spacing.md },
 });

@@ -60,14 +60,13 @@ export function PeriodChip({ value, onChange }: PeriodPickerProps): ReactElement
   const [openSheet, setOpenSheet] = useState<'options' | 'custom' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const sheetProps = { value, onChange, onClose: closeSheet };
-  const isFiltered = value.kind !== 'allTime';
 
   return (
     <>
       <Chip
         hasMenu
-        label={isFiltered ? formatPeriod(t, formatter, value) : t('period.anyDate')}
-        isSelected={isFiltered}
+        label={formatPeriod(t, formatter, value)}
+        isSelected={value.kind !== 'allTime'}
         onPress={() => setOpenSheet('options')}
       />
       <BottomSheet

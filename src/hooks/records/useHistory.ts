@@ -5,6 +5,8 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { take as takeFirst, takeRight as takeLast } from 'es-toolkit';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { sumDistanceDriven } from '@/db/odometer/odometerEntries';
@@ -20,10 +22,16 @@ import type { DistanceUnit } from '@/domain/model';
 
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
-/** Further pages push out those at the other end, so memory does not grow with the log. */
-export const MAX_LOADED_PAGE_COUNT = 10;
+/** Further pages evict those at the other end, so memory does not grow with the log. */
+const MAX_LOADED_PAGE_COUNT = 10;
 
-export type HistoryPagesQuery = UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
+export interface HistoryPages {
+  query: UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
+  /** Loads the next page in `direction`, if there is one. */
+  loadPage: (direction: PageRequest['direction']) => void;
+  /** Whether the next loaded page evicts another. */
+  isAtPageLimit: boolean;
+}
 
 export interface HistorySummary extends HistoryTotals {
   /** Driven in the filter's period, in `unit`. Null when the filter has no period. */
@@ -31,22 +39,49 @@ export interface HistorySummary extends HistoryTotals {
   unit: DistanceUnit;
 }
 
-export function useHistoryPages(filter: HistoryFilter): HistoryPagesQuery {
-  const { database } = useAccount();
-  return useInfiniteQuery({
-    queryKey: ['historyPages', filter],
+export function useHistoryPages(filter: HistoryFilter): HistoryPages {
+  const { database, queryClient } = useAccount();
+  const lastDirection = useRef<PageRequest['direction']>('older');
+  const queryKey = useMemo(() => ['historyPages', filter], [filter]);
+  const query = useInfiniteQuery({
+    queryKey,
     queryFn: ({ pageParam }) =>
       database.read((executor) => readHistoryPage(executor, filter, pageParam)),
     initialPageParam: null as PageRequest | null,
     getNextPageParam: (page) => page.olderPage,
     getPreviousPageParam: (page) => page.newerPage,
-    maxPages: MAX_LOADED_PAGE_COUNT,
     meta: { topics: ['ledger'] },
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    // A cached window may be far from the newest record, and each search text would keep its own.
+    // Cached pages may be far from the newest record, and each search text would keep its own.
     gcTime: 0,
   });
+  const pageCount = query.data?.pages.length ?? 0;
+
+  // The `maxPages` option would add and evict in one render. FlashList keeps its scroll position
+  // only when the item count changes, so the eviction needs a render of its own.
+  useEffect(() => {
+    if (pageCount <= MAX_LOADED_PAGE_COUNT) return;
+    const take = lastDirection.current === 'older' ? takeLast : takeFirst;
+    queryClient.setQueryData<InfiniteData<HistoryPage>>(
+      queryKey,
+      (data) =>
+        data && {
+          pages: take(data.pages, MAX_LOADED_PAGE_COUNT),
+          pageParams: take(data.pageParams, MAX_LOADED_PAGE_COUNT),
+        },
+    );
+  }, [pageCount, queryClient, queryKey]);
+
+  function loadPage(direction: PageRequest['direction']): void {
+    lastDirection.current = direction;
+    // Canceling a refetch that is under way would leave outdated rows.
+    const options = { cancelRefetch: false };
+    if (direction === 'older' && query.hasNextPage) void query.fetchNextPage(options);
+    if (direction === 'newer' && query.hasPreviousPage) void query.fetchPreviousPage(options);
+  }
+
+  return { query, loadPage, isAtPageLimit: pageCount >= MAX_LOADED_PAGE_COUNT };
 }
 
 export function useHistorySummary(

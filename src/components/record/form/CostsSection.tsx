@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AmountField } from '@/components/form/AmountField';
-import { Button, Icon, ListGroup, ListItem, ListRow, Text } from '@/components/ui';
+import { Button, Icon, ListGroup, ListItem, ListRow, Section, Text } from '@/components/ui';
 import { MAX_PART_COUNT } from '@/domain/limits';
 import { sumAmounts } from '@/domain/money';
 import {
@@ -16,7 +16,6 @@ import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
-import { FormSection } from './FormSection';
 import { PartEditor } from './PartEditor';
 
 export function CostsSection({ form, session }: RecordSectionProps): ReactElement {
@@ -35,7 +34,7 @@ export function CostsSection({ form, session }: RecordSectionProps): ReactElemen
   }
 
   return (
-    <FormSection title={t('record.field.partsAndLabor')}>
+    <Section title={t('record.field.partsAndLabor')}>
       <ListGroup>
         {parts.map(({ id }, index) => (
           <PartEditor
@@ -76,7 +75,7 @@ export function CostsSection({ form, session }: RecordSectionProps): ReactElemen
         </ListItem>
         <AdjustmentRow form={form} />
       </ListGroup>
-    </FormSection>
+    </Section>
   );
 }
 

@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, Text } from '@/components/ui';
+import { Chip, ChipGroup, Section, Text } from '@/components/ui';
 import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { getItemName } from '@/i18n/healthPhrases';
-
-import { FormSection } from './FormSection';
 
 export function ItemsSection({ form, session }: RecordSectionProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'itemKeys' });
   return (
-    <FormSection title={t('record.form.items')}>
+    <Section title={t('record.form.items')}>
       <ChipGroup label={t('record.form.items')}>
         {session.items.map((item) => (
           <Chip
@@ -30,6 +28,6 @@ export function ItemsSection({ form, session }: RecordSectionProps): ReactElemen
           {t('record.form.itemsHint')}
         </Text>
       )}
-    </FormSection>
+    </Section>
   );
 }
