@@ -8,6 +8,8 @@ import { postSyncRequest, type SendSyncRequest } from '@/services/sync/syncProto
 export function createSyncSender(apiUrl: string, accessToken: string): SendSyncRequest {
   const api = createPublicClient({ baseURL: apiUrl });
   api.defaults.headers.Authorization = `Bearer ${accessToken}`;
+  // A busy test process would otherwise reuse connections that the server has closed as idle.
+  api.defaults.headers.Connection = 'close';
   return (request) => postSyncRequest(api, request);
 }
 

@@ -18,6 +18,9 @@ from vehicles.serializers.protocol import (
 from vehicles.services.changes import parse_change
 from vehicles.services.sync import sync_account
 
+# Shared, because building its nested fields takes longer than a whole sync without changes.
+RESPONSE_SERIALIZER = SyncResponseSerializer()
+
 
 @method_decorator(gzip_page, name="dispatch")
 class SyncView(APIView):
@@ -45,4 +48,4 @@ class SyncView(APIView):
             page_size=body["page_size"],
             changes=[parse_change(change) for change in body["changes"]],
         )
-        return Response(SyncResponseSerializer(outcome).data)
+        return Response(RESPONSE_SERIALIZER.to_representation(outcome))

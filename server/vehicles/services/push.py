@@ -15,6 +15,8 @@ from vehicles.services.row_batch import RowBatch
 
 def apply_changes(*, state: SyncState, changes: list[Change]) -> list[ChangeResult]:
     """Applies `changes` in order. The caller holds the account's lock."""
+    if not changes:
+        return []
     rows = [change.row for change in changes if isinstance(change.row, SyncedRow)]
     batch = RowBatch(
         state=state,

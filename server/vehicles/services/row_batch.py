@@ -29,9 +29,8 @@ class RowBatch:
         self._rows = {
             get_row_key(row): row
             for model in SYNCED_MODELS
-            for row in model.objects.filter(
-                user_id=state.user_id, id__in=filter_ids(keys, model.row_type)
-            )
+            if (row_ids := filter_ids(keys, model.row_type))
+            for row in model.objects.filter(user_id=state.user_id, id__in=row_ids)
         }
         erased_rows = ErasedRow.objects.filter(
             user_id=state.user_id, id__in=[row_id for _, row_id in keys - self._rows.keys()]
