@@ -5,6 +5,13 @@ import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
 import type { ExchangeLimits } from '@/services/sync/syncExchange';
 import { postSyncRequest, type SendSyncRequest } from '@/services/sync/syncProtocol';
 
+/** Makes a small dataset take several requests. */
+export const SMALL_LIMITS: ExchangeLimits = {
+  maxEntryCount: 50,
+  maxRowBytes: 1_000_000,
+  pageSize: 50,
+};
+
 export function createSyncSender(apiUrl: string, accessToken: string): SendSyncRequest {
   const api = createPublicClient({ baseURL: apiUrl });
   api.defaults.headers.Authorization = `Bearer ${accessToken}`;

@@ -1,5 +1,6 @@
 import asyncio
 import json
+import logging
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -11,8 +12,11 @@ from accounts.services.sessions import (
     authenticate_access_token,
     get_session_group_name,
 )
+from core.error_handlers import DATABASE_ERRORS, REDIS_ERRORS
 from core.errors import ApiError
 from vehicles.services.sync import get_account_group_name
+
+logger = logging.getLogger(__name__)
 
 UNAUTHORIZED_CLOSE_CODE = 4401
 
@@ -24,6 +28,15 @@ class SyncConsumer(AsyncWebsocketConsumer):
 
     close_task: asyncio.Task[None] | None = None
     has_received_message = False
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except (*DATABASE_ERRORS, *REDIS_ERRORS) as error:
+            # Returning closes the socket, and the phone reconnects with growing delays.
+            logger.error("Closing a sync socket, because a service is unavailable: %s", error)
+        finally:
+            self.cancel_close()
 
     async def connect(self) -> None:
         await self.accept()
@@ -44,9 +57,6 @@ class SyncConsumer(AsyncWebsocketConsumer):
         await self.join_groups(grant)
         # Covers the changes that were written while this phone had no socket.
         await self.changes_available({})
-
-    async def disconnect(self, code: int) -> None:
-        self.cancel_close()
 
     async def changes_available(self, event: dict[str, Any]) -> None:
         await self.send(json.dumps({"type": "changesAvailable"}))

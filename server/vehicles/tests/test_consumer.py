@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 import pytest
+import redis
 from asgiref.sync import sync_to_async
+from channels.layers import InMemoryChannelLayer
 from channels.testing import WebsocketCommunicator
 from rest_framework_simplejwt.tokens import AccessToken
 
@@ -15,6 +17,11 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 CHANGES_AVAILABLE = {"type": "changesAvailable"}
 UNAUTHORIZED_CLOSE = {"type": "websocket.close", "code": 4401}
+
+
+class UnreachableChannelLayer(InMemoryChannelLayer):
+    async def receive(self, channel):
+        raise redis.ConnectionError("refused")
 
 
 @pytest.fixture
@@ -88,3 +95,12 @@ async def test_revoked_session_closes_the_socket(socket, session):
     await sync_to_async(revoke_session)(user=session.user, session_id=session.id)
 
     assert await socket.receive_output(timeout=5) == UNAUTHORIZED_CLOSE
+
+
+async def test_redis_outage_ends_the_consumer_with_one_log_line(socket, settings, caplog):
+    settings.CHANNEL_LAYERS = {"default": {"BACKEND": f"{__name__}.UnreachableChannelLayer"}}
+
+    await socket.send_input({"type": "websocket.connect"})
+    await socket.wait(timeout=5)
+
+    assert caplog.messages == ["Closing a sync socket, because a service is unavailable: refused"]
