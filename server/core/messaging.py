@@ -1,7 +1,12 @@
+import asyncio
+
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
+
+# The layer's own socket timeout is longer than the app waits for a response.
+PUBLISH_TIMEOUT_SECONDS = 2
 
 
 def publish_on_commit(*, group_name: str, message_type: str) -> None:
@@ -10,8 +15,9 @@ def publish_on_commit(*, group_name: str, message_type: str) -> None:
     A Redis outage is logged and does not fail the request, whose write is already committed.
     """
 
-    def publish_message() -> None:
-        channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
-        async_to_sync(channel_layer.group_send)(group_name, {"type": message_type})
+    async def send_message() -> None:
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+            channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
+            await channel_layer.group_send(group_name, {"type": message_type})
 
-    transaction.on_commit(publish_message, robust=True)
+    transaction.on_commit(lambda: async_to_sync(send_message)(), robust=True)

@@ -7,8 +7,8 @@
   </head>
   {# Styles are inline because many mail clients remove style elements. #}
   <body style="margin: 0; padding: 24px 16px; background: #f8f8fd; color: #1a1b2e; font: 16px/1.5 system-ui, sans-serif">
-    <div style="max-width: 440px; margin: 0 auto; padding: 24px; background: #fff; border: 1px solid #e5e7eb; border-radius: 12px">
-      <p style="margin: 0; color: #4f46e5; font-size: 18px; font-weight: 700">Odoledger</p>
+    <div role="main" style="max-width: 440px; margin: 0 auto; padding: 24px; background: #fff; border: 1px solid #e5e7eb; border-radius: 12px">
+      <h1 style="margin: 0; color: #4f46e5; font-size: 18px; font-weight: 700">Odoledger</h1>
       {% for paragraph in paragraphs %}
         {% if paragraph == code %}
           <p style="margin: 16px 0 0; padding: 16px; background: #f0f0f8; border-radius: 8px; font-size: 36px; font-weight: 700; letter-spacing: 6px; text-align: center">{{ code }}</p>

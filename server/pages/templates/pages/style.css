@@ -40,7 +40,7 @@ body {
 header { display: flex; align-items: center; gap: 12px; font-size: 1.125rem; font-weight: 700; }
 main { display: grid; gap: 12px; margin: 48px 0 32px; }
 footer { border-top: 1px solid var(--outline); padding: 8px 0; font-size: 0.875rem; }
-nav { display: flex; flex-wrap: wrap; column-gap: 24px; }
+nav { display: flex; flex-wrap: wrap; column-gap: 16px; }
 nav a { padding: 12px 0; font-weight: 600; text-decoration: none; }
 
 h1 { font-size: 2.25rem; line-height: 1.15; letter-spacing: -0.02em; }
