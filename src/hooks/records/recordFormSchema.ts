@@ -28,10 +28,9 @@ export interface RecordFormOutput extends Omit<
 }
 
 /** A line without a name or cost parses to null, and is left out of the record. */
-export function createPartSchema(
-  fields: FieldSchemas,
-  t: TFunction,
-): z.ZodType<PartLine | null, PartFormValues> {
+export type PartSchema = z.ZodType<PartLine | null, PartFormValues>;
+
+export function createPartSchema(fields: FieldSchemas, t: TFunction): PartSchema {
   const filledPart = z
     .object({
       name: fields.text(MAX_PART_NAME_LENGTH),

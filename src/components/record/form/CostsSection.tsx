@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,8 @@ import { AmountField } from '@/components/form/AmountField';
 import { Button, Icon, ListGroup, ListItem, ListRow, Section, Text } from '@/components/ui';
 import { MAX_PART_COUNT } from '@/domain/limits';
 import { sumAmounts } from '@/domain/money';
+import { useFieldSchemas } from '@/hooks/form/useFieldSchemas';
+import { createPartSchema } from '@/hooks/records/recordFormSchema';
 import {
   BLANK_PART,
   previewAmount,
@@ -21,6 +23,8 @@ import { PartEditor } from './PartEditor';
 export function CostsSection({ form, session }: RecordSectionProps): ReactElement {
   const { t } = useTranslation();
   const { fields: parts, append, remove } = useFieldArray({ control: form.control, name: 'parts' });
+  const fieldSchemas = useFieldSchemas();
+  const partSchema = useMemo(() => createPartSchema(fieldSchemas, t), [fieldSchemas, t]);
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
 
   function addPart(): void {
@@ -41,6 +45,7 @@ export function CostsSection({ form, session }: RecordSectionProps): ReactElemen
             key={id}
             form={form}
             session={session}
+            schema={partSchema}
             index={index}
             isActive={index === activeIndex}
             onActivate={() => setActiveIndex(index)}

@@ -8,8 +8,7 @@ import { FieldRow } from '@/components/form/FieldRow';
 import { FormTextField } from '@/components/form/FormTextField';
 import { IntegerField } from '@/components/form/IntegerField';
 import { Button, ListItem } from '@/components/ui';
-import { useFieldSchemas } from '@/hooks/form/useFieldSchemas';
-import { createPartSchema } from '@/hooks/records/recordFormSchema';
+import type { PartSchema } from '@/hooks/records/recordFormSchema';
 import { BLANK_PART, formatPartValues } from '@/hooks/records/recordFormValues';
 import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -19,6 +18,7 @@ import { PartRow } from '../PartRow';
 import { SuggestionChips } from './SuggestionChips';
 
 interface PartEditorProps extends RecordSectionProps {
+  schema: PartSchema;
   index: number;
   isActive: boolean;
   onActivate: () => void;
@@ -28,14 +28,13 @@ interface PartEditorProps extends RecordSectionProps {
 
 /** One part line: its fields while it is active or incomplete, and otherwise a summary row. */
 export function PartEditor(props: PartEditorProps): ReactElement {
-  const { form, session, index, isActive, onActivate, onDeactivate, onRemove } = props;
+  const { form, session, schema, index, isActive, onActivate, onDeactivate, onRemove } = props;
   const { control, setValue, setFocus, trigger } = form;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const fields = useFieldSchemas();
   const path = `parts.${index}` as const;
   const values = useWatch({ control, name: path, defaultValue: BLANK_PART });
-  const part = createPartSchema(fields, t).safeParse(values).data;
+  const part = schema.safeParse(values).data;
   if (part && !isActive) return <PartRow part={part} onPress={onActivate} />;
 
   /** Takes the cost and quantity of the last use too, unless a cost is already typed. */
