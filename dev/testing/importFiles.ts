@@ -1,6 +1,11 @@
 import type { Database } from '@/db/database';
 import type { ImportBatch } from '@/db/import/importBatches';
-import type { ImportChoices, ImportContext, ImportPlan } from '@/services/import/plan/planTypes';
+import type {
+  ImportChoices,
+  ImportContext,
+  ImportPlan,
+  RecordDraft,
+} from '@/services/import/plan/planTypes';
 import { planImport } from '@/services/import/planImport';
 import { readImportFile } from '@/services/import/readImportFile';
 import { writeImport } from '@/services/import/writeImport';
@@ -38,4 +43,15 @@ export async function importContent(
 ): Promise<ImportBatch> {
   const plan = await planContent(content, choices, database);
   return database.write((transaction) => writeImport(transaction, plan));
+}
+
+/** The planned records of all vehicles, in the order of the file. */
+export function listPlannedRecords(plan: ImportPlan): RecordDraft[] {
+  return plan.vehicles
+    .flatMap(({ records }) => records)
+    .sort((first, second) => first.rowNumber - second.rowNumber);
+}
+
+export function listSkipReasons(plan: ImportPlan): [rowNumber: number, reason: string][] {
+  return plan.skippedRows.map(({ rowNumber, reason }) => [rowNumber, reason]);
 }

@@ -1,3 +1,5 @@
+import { addDays } from '@/domain/calendarDate';
+
 // Small files in each supported format, written for these tests. All values are invented.
 
 export const SHEET_CSV = `Date,Mileage,Work,Cost,Shop,Notes
@@ -155,3 +157,16 @@ Work van,09/10/2026,129000,Parts returned,-$35.00
 Work van,soon,,Timing belt,
 Pool car,02/02/2026,48000,Brake pads,$210.00
 `;
+
+/** A sheet of 50 vehicles with `rowCount` distinct rows, for limits and timings. */
+export function generateSheet(rowCount: number): string {
+  const jobs = ['Oil change', 'Front brake pads', 'Wiper blades', 'Tire rotation', 'Air filter'];
+  const rows = Array.from({ length: rowCount }, (_, index) => {
+    const date = addDays('2017-01-01', Math.floor((index * 3600) / rowCount));
+    const cost = `${20 + (index % 400)}.${String(index % 100).padStart(2, '0')}`;
+    const vehicle = `Truck ${(index % 50) + 1}`;
+    const odometer = 10_000 + Math.floor((index * 200_000) / rowCount);
+    return `${vehicle},${date},${odometer},${jobs[index % jobs.length]},${cost},Depot,"Order ${index}, paid"`;
+  });
+  return ['Vehicle,Date,Odometer,Work,Cost,Shop,Notes', ...rows].join('\n');
+}

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { useImportSource } from '@/hooks/import/useImportQueries';
@@ -59,7 +60,9 @@ export function FileImport({
         source={source}
         initialMapping={choices.mapping}
         onConfirm={(mapping) => {
-          changeChoices({ mapping });
+          // The answers were about other columns.
+          if (!isEqual(mapping, choices.mapping))
+            setChoices({ mapping, separator: choices.separator });
           setIsMappingConfirmed(true);
         }}
         onBack={onCancel}

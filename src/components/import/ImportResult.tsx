@@ -6,7 +6,6 @@ import { type Action, Button, EmptyState, Screen, useAnnouncement } from '@/comp
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import type { ImportOutcome } from '@/hooks/import/useImportWrite';
 import { NEW_VEHICLE } from '@/services/import/plan/planTypes';
-import { listReceivingVehicles } from '@/services/import/writeImport';
 
 import { UndoImportSheet } from './UndoImportSheet';
 
@@ -24,7 +23,7 @@ export function ImportResult({
   const { t } = useTranslation();
   const { formatContent } = useImportPhrases();
   const [isUndoVisible, setIsUndoVisible] = useState(false);
-  const vehiclePlans = listReceivingVehicles(plan);
+  const vehiclePlans = plan.vehicles.filter(({ isAffected }) => isAffected);
   const onlyVehicle = vehiclePlans.length === 1 ? vehiclePlans[0]?.vehicle : undefined;
   const hasGuessedDetails =
     plan.format !== 'odoledger' && vehiclePlans.some(({ target }) => target === NEW_VEHICLE);

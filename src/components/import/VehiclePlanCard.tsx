@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListGroup, ListRow, OptionSheet } from '@/components/ui';
-import { DISTANCE_UNITS, type Vehicle } from '@/domain/model';
+import { DISTANCE_UNITS, type DistanceUnit, type Vehicle } from '@/domain/model';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
@@ -20,6 +20,8 @@ interface VehiclePlanCardProps {
   /** One of several starts collapsed, and can be left out. */
   isOneOfSeveral: boolean;
   onChange: (choice: VehicleChoice) => void;
+  /** The unit is chosen for the whole file. */
+  onUnitChange: (unit: DistanceUnit) => void;
 }
 
 function VehicleSettings({
@@ -27,6 +29,7 @@ function VehicleSettings({
   existingVehicles,
   isOneOfSeveral,
   onChange,
+  onUnitChange,
 }: VehiclePlanCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
@@ -94,7 +97,7 @@ function VehicleSettings({
         title={t('import.vehicles.unit')}
         options={DISTANCE_UNITS.map((value) => ({ value, label: t(`vehicle.unit.${value}`) }))}
         value={sourceUnit}
-        onSelect={(unit) => onChange({ unit })}
+        onSelect={onUnitChange}
         onClose={closeSheet}
       />
       <NewVehicleSheet
@@ -110,13 +113,16 @@ function VehicleSettings({
 export function VehiclePlanCard(props: VehiclePlanCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMainContent } = useImportPhrases();
+  const { formatDistance } = useFormatter();
   const { plan, isOneOfSeveral } = props;
+  const purchaseOdometer = formatDistance(plan.vehicle.purchaseOdometer, plan.vehicle.unit);
   const [isExpanded, setIsExpanded] = useState(!isOneOfSeveral);
   const isSkipped = plan.target === SKIP_VEHICLE;
   const isRenamed = plan.sourceName !== '' && plan.sourceName !== plan.vehicle.name;
   const facts = [
     t(plan.target === NEW_VEHICLE ? 'import.vehicles.new' : 'import.vehicles.existing'),
     formatMainContent({ recordCount: plan.records.length, readingCount: plan.readings.length }),
+    ...(isExpanded ? [] : [t('import.vehicles.countedFrom', { odometer: purchaseOdometer })]),
     ...(isRenamed ? [t('import.vehicles.sourceName', { name: plan.sourceName })] : []),
   ];
 

@@ -26,6 +26,7 @@ export function VehiclesSection({ plan, choices, onChange }: ChoiceProps): React
                 plan={vehiclePlan}
                 existingVehicles={existingVehicles}
                 isOneOfSeveral={plan.vehicles.length > 1 || target === SKIP_VEHICLE}
+                onUnitChange={(unit) => onChange({ unit })}
                 onChange={(choice) =>
                   onChange({
                     vehicles: {

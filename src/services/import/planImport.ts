@@ -30,7 +30,7 @@ export interface PlanOptions {
   signal?: AbortSignal;
 }
 
-export function calculateTotals(vehicles: VehiclePlan[]): ImportTotals {
+function calculateTotals(vehicles: VehiclePlan[]): ImportTotals {
   const records = vehicles.flatMap((plan) => plan.records);
   const readings = vehicles.flatMap((plan) => plan.readings);
   const ownRecords = records.filter((record) => !record.isPaidByPreviousOwner);

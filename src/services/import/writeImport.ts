@@ -39,11 +39,6 @@ export interface WriteOptions {
   signal?: AbortSignal;
 }
 
-/** A vehicle whose rows are all skipped is neither created nor changed. */
-export function listReceivingVehicles(plan: ImportPlan): VehiclePlan[] {
-  return plan.vehicles.filter(({ records, readings }) => records.length + readings.length > 0);
-}
-
 /** Reads the vehicle again, so that an edit since the preview is not overwritten. */
 async function movePurchase(
   transaction: Transaction,
@@ -110,7 +105,7 @@ export async function writeImport(
 ): Promise<ImportBatch> {
   const scheduler = createScheduler(signal);
   const batchId = transaction.createUuid();
-  const vehiclePlans = listReceivingVehicles(plan);
+  const vehiclePlans = plan.vehicles.filter(({ isAffected }) => isAffected);
   let writtenRowCount = 0;
 
   function reportWrittenRows(rowCount: number): Promise<void> {

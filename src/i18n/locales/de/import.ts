@@ -60,7 +60,7 @@ export const importText: Translation<'import'> = {
     tooManyVehicles:
       'Sie nennt mehr als {{vehicles}} Fahrzeuge. Prüfe die Fahrzeugspalte oder teile die Datei auf.',
     workbook:
-      'Das ist eine Arbeitsmappe. Öffne sie und speichere das Blatt als CSV: in Excel mit Datei, Speichern unter; in Numbers mit Exportieren; in Google Tabellen mit Datei, Herunterladen. Wähle dann diese Datei.',
+      'Das ist eine Arbeitsmappe. Speichere das Blatt als CSV und wähle diese Datei. In Excel heißt das „Speichern unter“, in Numbers „Exportieren“, in Google Tabellen „Herunterladen“.',
     notText:
       'Das ist keine Tabelle. Wähle eine CSV- oder TSV-Datei oder eine Zip-Datei, die eine enthält.',
     damagedZip:
@@ -105,9 +105,8 @@ export const importText: Translation<'import'> = {
     records: 'Einträge',
     readings: 'Stände',
     skipped: 'Übersprungen',
-    fuelNote_one: '{{value}} Tankfüllung wird zum Kilometerstand. Tankkosten bleiben außen vor.',
-    fuelNote_other:
-      '{{value}} Tankfüllungen werden zu Kilometerständen. Tankkosten bleiben außen vor.',
+    fuelNote_one: '{{value}} Tankfüllung wird zum Kilometerstand. Tankkosten zählen nicht.',
+    fuelNote_other: '{{value}} Tankfüllungen werden zu Kilometerständen. Tankkosten zählen nicht.',
     healthNote_one: '{{value}} Eintrag startet einen Wartungspunkt neu.',
     healthNote_other: '{{value}} Einträge starten Wartungspunkte neu.',
     previousOwnerNote_one:
@@ -119,7 +118,7 @@ export const importText: Translation<'import'> = {
     costTypes: 'Was importiert wird',
     serviceType: 'Wartung und Reparaturen',
     unnamedType: 'Sonstige Kosten',
-    category: 'Kategorie der Einträge',
+    category: 'Kategorie',
     categoryHint:
       'Die Datei von LubeLogger verrät nicht, ob sie Wartungen, Reparaturen oder Umbauten enthält.',
     sample: 'Erste Einträge',
@@ -193,6 +192,7 @@ export const importText: Translation<'import'> = {
     existing: 'In deiner Garage',
     sourceName: '„{{name}}“ in der Datei',
     unit: 'Strecken in der Datei',
+    countedFrom: 'ab {{odometer}}',
     converted: 'Umgerechnet in {{unit}}',
     purchaseHint: 'Ab hier zählen die laufenden Kosten.',
     purchaseSources: {
@@ -241,7 +241,8 @@ export const importText: Translation<'import'> = {
   result: {
     title: 'Import abgeschlossen',
     message: '{{content}} hinzugefügt.',
-    checkVehicle: 'Prüfe Antrieb und Angaben jedes neuen Fahrzeugs unter Fahrzeug bearbeiten.',
+    checkVehicle:
+      'Neue Fahrzeuge gelten zunächst als Benziner. Das änderst du unter „Fahrzeug bearbeiten“.',
     openVehicle: '{{name}} öffnen',
     openGarage: 'Zur Garage',
     importAnother: 'Weitere Datei importieren',

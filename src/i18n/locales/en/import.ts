@@ -57,7 +57,7 @@ export const importText = {
     tooManyVehicles:
       'It names more than {{vehicles}} vehicles. Check the vehicle column, or split the file.',
     workbook:
-      'This is a workbook. Open it and save the sheet as CSV: in Excel with File, Save As; in Numbers with Export; in Google Sheets with File, Download. Then choose that file.',
+      'This is a workbook. Save its sheet as CSV and choose that file. Excel calls it “Save As”, Numbers “Export” and Google Sheets “Download”.',
     notText: 'This is not a table. Choose a CSV or TSV file, or a zip file that holds one.',
     damagedZip:
       'The zip file is damaged or protected by a password. Unzip it and choose the CSV file inside.',
@@ -111,7 +111,7 @@ export const importText = {
     costTypes: 'What to import',
     serviceType: 'Service and repairs',
     unnamedType: 'Other costs',
-    category: 'Category of the records',
+    category: 'Category',
     categoryHint: 'LubeLogger’s file does not say whether it lists services, repairs or upgrades.',
     sample: 'First records',
     restarts: 'Restarts: {{items}}',
@@ -184,6 +184,7 @@ export const importText = {
     existing: 'In your garage',
     sourceName: '“{{name}}” in the file',
     unit: 'Distances in the file',
+    countedFrom: 'from {{odometer}}',
     converted: 'Converted to {{unit}}',
     purchaseHint: 'Running costs are counted from here.',
     purchaseSources: {
@@ -232,7 +233,7 @@ export const importText = {
   result: {
     title: 'Import complete',
     message: '{{content}} added.',
-    checkVehicle: 'Check the powertrain and details of each new vehicle under Edit vehicle.',
+    checkVehicle: 'New vehicles start as petrol. You can change that under Edit vehicle.',
     openVehicle: 'Open {{name}}',
     openGarage: 'Go to Garage',
     importAnother: 'Import another file',

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import Papa from 'papaparse';
 
 export const SEPARATORS = [',', ';', '\t', '|'] as const;
@@ -9,10 +9,15 @@ const SAMPLE_LENGTH = 32_768;
 /** A sign that the cell was split at the wrong character. */
 const LEFTOVER_SYNTAX = /[,;\t|]|"[^"]*"./;
 
-function countCleanCells(sample: string, separator: Separator): number {
+/** Counts the cleanly split cells, twice in a row that is as long as the one above it. */
+function scoreSeparator(sample: string, separator: Separator): number {
   const { data } = Papa.parse<string[]>(sample, { delimiter: separator, newline: '\n' });
-  return sumBy(data, (cells) =>
-    cells.length > 1 ? cells.filter((cell) => !LEFTOVER_SYNTAX.test(cell.trim())).length : 0,
+  return sum(
+    data.map((cells, index) => {
+      if (cells.length === 1) return 0;
+      const cleanCount = cells.filter((cell) => !LEFTOVER_SYNTAX.test(cell.trim())).length;
+      return cells.length === data[index - 1]?.length ? 2 * cleanCount : cleanCount;
+    }),
   );
 }
 
@@ -22,7 +27,7 @@ function countCleanCells(sample: string, separator: Separator): number {
  */
 export function detectSeparators(text: string): [Separator, ...Separator[]] {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const scores = SEPARATORS.map((separator) => countCleanCells(sample, separator));
+  const scores = SEPARATORS.map((separator) => scoreSeparator(sample, separator));
   const bestScore = Math.max(...scores);
   const [best = ',', ...tied] = SEPARATORS.filter((_, index) => scores[index] === bestScore);
   return bestScore === 0 ? [','] : [best, ...tied];

@@ -58,5 +58,9 @@ export function groupByVehicle(
   for (const record of records) getGroup(record.vehicleKey).records.push(record);
   for (const reading of readings) getGroup(reading.vehicleKey).readings.push(reading);
 
-  return [...groups.values()].filter((group) => group.records.length + group.readings.length > 0);
+  // A vehicle with an id is from our own export, which lists it even without entries.
+  return [...groups.values()].filter(
+    ({ source, records, readings }) =>
+      source.id !== undefined || records.length + readings.length > 0,
+  );
 }

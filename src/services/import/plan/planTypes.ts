@@ -30,8 +30,7 @@ export const ALL_CURRENCIES = 'all';
 export interface VehicleChoice {
   /** `NEW_VEHICLE`, `SKIP_VEHICLE` or the id of an existing vehicle. */
   target?: string;
-  /** The unit of the file's odometer values. */
-  unit?: DistanceUnit;
+
   /** Applies to a new vehicle only, like `purchaseOdometer`. */
   name?: string;
   purchaseOdometer?: number;
@@ -43,6 +42,8 @@ export interface ImportChoices {
   separator?: Separator;
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
+  /** The unit of the odometer values, where the file states none. */
+  unit?: DistanceUnit;
   /** The only currency to import, or `ALL_CURRENCIES`. */
   currency?: string;
   /** Who paid for the records that precede a vehicle's purchase. */
@@ -137,6 +138,8 @@ export interface VehiclePlan {
   target: string;
   sourceUnit: DistanceUnit;
   isUnitStated: boolean;
+  /** False when the import neither creates the vehicle nor adds to it. */
+  isAffected: boolean;
   /** The vehicle as it will be after the import. */
   vehicle: Vehicle;
   purchaseSource: 'purchaseRow' | 'lowestOdometer' | 'entered' | 'unchanged' | 'moved';

@@ -149,7 +149,7 @@ export async function planVehicle(
   const target = existingVehicle || chosenTarget === SKIP_VEHICLE ? chosenTarget : NEW_VEHICLE;
   const allDrafts = [...entries.records, ...entries.readings];
   const statedUnit = source.unit ?? allDrafts.find(({ unit }) => unit !== undefined)?.unit;
-  const sourceUnit = statedUnit ?? choice.unit ?? existingVehicle?.unit ?? context.unit;
+  const sourceUnit = statedUnit ?? choices.unit ?? existingVehicle?.unit ?? context.unit;
   const newVehicleId = deriveVehicleId(allDrafts[0]?.identity ?? key, options.usedVehicleIds);
   const vehicle =
     existingVehicle ??
@@ -179,6 +179,9 @@ export async function planVehicle(
     target,
     sourceUnit,
     isUnitStated: statedUnit !== undefined,
+    isAffected:
+      keptEntries.records.length + keptEntries.readings.length > 0 ||
+      (target === NEW_VEHICLE && allDrafts.length === 0),
     vehicle,
     ...keptEntries,
   };
