@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, ListRow, MenuSheet, useToast } from '@/components/ui';
+import { ConfirmSheet, useToast } from '@/components/ui';
 import { saveHealthItems } from '@/db/health/healthItemWrites';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import { planScheduleCopy } from '@/domain/scheduleCopy';
 import { useOtherVehicleSummaries } from '@/hooks/health/useVehicleHealth';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+
+import { CopySourceRow } from './CopySourceRow';
 
 /** Copies all intervals from another vehicle. Renders nothing when there is no other vehicle. */
 export function ScheduleCopyRow({
@@ -17,7 +19,6 @@ export function ScheduleCopyRow({
   const { t } = useTranslation();
   const showToast = useToast();
   const otherSummaries = useOtherVehicleSummaries(summary.vehicle.id);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [source, setSource] = useState<VehicleHealthSummary | null>(null);
   const copy = useDatabaseMutation((transaction, { vehicle, health }: VehicleHealthSummary) => {
     const target = { vehicle: summary.vehicle, items: summary.health.items };
@@ -47,23 +48,14 @@ export function ScheduleCopyRow({
 
   return (
     <>
-      <ListRow
+      <CopySourceRow
         title={t('health.copy.all')}
         subtitle={t('health.copy.allHint')}
-        icon="copy-outline"
-        hasChevron
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <MenuSheet
-        isVisible={isMenuVisible}
-        title={t('health.copy.title')}
-        actions={otherSummaries.map((other) => ({
+        sources={otherSummaries.map((other) => ({
           label: other.vehicle.name,
           description: t(`health.source.${other.health.scheduleSource}`),
-          icon: 'car-outline',
           onPress: () => setSource(other),
         }))}
-        onClose={() => setIsMenuVisible(false)}
       />
       <ConfirmSheet
         isVisible={source !== null}

@@ -1,13 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, MenuSheet } from '@/components/ui';
+import { ListGroup, ListRow } from '@/components/ui';
 import { getGeneralIntervals } from '@/domain/generalGuidance';
 import { getIntervalOrigin } from '@/domain/guideTopic';
 import { isStandardItemKey, type HealthItem, type Vehicle } from '@/domain/model';
 import { copySchedule, findCorrespondingItem, type ItemSchedule } from '@/domain/scheduleCopy';
 import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { useOtherVehicleSummaries } from '@/hooks/health/useVehicleHealth';
+
+import { CopySourceRow } from './CopySourceRow';
 
 interface ScheduleShortcutsProps {
   vehicle: Vehicle;
@@ -23,23 +25,21 @@ export function ScheduleShortcuts({
 }: ScheduleShortcutsProps): ReactElement | null {
   const { t } = useTranslation();
   const phrases = useHealthPhrases();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const generalIntervals =
     isStandardItemKey(item.key) && getIntervalOrigin(item, vehicle.unit) !== 'default'
       ? getGeneralIntervals(item.key, vehicle.unit)
       : null;
-  const copyActions = useOtherVehicleSummaries(vehicle.id).flatMap((other) => {
+  const copySources = useOtherVehicleSummaries(vehicle.id).flatMap((other) => {
     const otherItem = findCorrespondingItem(item, other.health.items);
     if (otherItem === undefined) return [];
     const schedule = copySchedule(otherItem, other.vehicle, vehicle);
     return {
       label: other.vehicle.name,
       description: phrases.describeIntervals(schedule, vehicle.unit),
-      icon: 'car-outline' as const,
       onPress: () => onSelect(schedule),
     };
   });
-  if (generalIntervals === null && copyActions.length === 0) return null;
+  if (generalIntervals === null && copySources.length === 0) return null;
 
   return (
     <ListGroup>
@@ -51,20 +51,9 @@ export function ScheduleShortcuts({
           onPress={() => onSelect({ ...generalIntervals, source: 'general' })}
         />
       )}
-      {copyActions.length > 0 && (
-        <ListRow
-          title={t('health.copy.item')}
-          icon="copy-outline"
-          hasChevron
-          onPress={() => setIsMenuVisible(true)}
-        />
+      {copySources.length > 0 && (
+        <CopySourceRow title={t('health.copy.item')} sources={copySources} />
       )}
-      <MenuSheet
-        isVisible={isMenuVisible}
-        title={t('health.copy.title')}
-        actions={copyActions}
-        onClose={() => setIsMenuVisible(false)}
-      />
     </ListGroup>
   );
 }
