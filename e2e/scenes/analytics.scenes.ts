@@ -91,7 +91,7 @@ defineScene('analytics-replacement-cost', {
   devState,
   dataset: hugeBillLog,
   path: `/vehicles/${vehicleId}/analytics`,
-  prepare: ({ page }) => page.getByRole('button', { name: /Replacement per month/ }).click(),
+  prepare: ({ page }) => page.getByRole('button', { name: /Replacement cost/ }).click(),
 });
 
 defineScene('compare', { devState, dataset: 'sample', path: '/compare' });

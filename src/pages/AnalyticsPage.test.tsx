@@ -38,7 +38,7 @@ describe('the repair-worth indicator', () => {
     await openAnalytics([createRepair(totalMinor)], WITH_PAYMENT);
 
     expect(screen.getByText(verdict)).toBeOnTheScreen();
-    const sentence = `Repairs cost ${monthly} a month this past year, ${percent} of a $400.00 replacement payment.`;
+    const sentence = `Repairs cost ${monthly} a month this past year, ${percent} of the $400.00 replacement payment.`;
     expect(screen.getByText(sentence)).toBeOnTheScreen();
   });
 
@@ -85,7 +85,7 @@ describe('the repair-worth indicator', () => {
   it('returns to the cost trend when the monthly cost is removed', async () => {
     await openAnalytics([], WITH_PAYMENT);
 
-    fireEvent.press(screen.getByText('Replacement per month'));
+    fireEvent.press(screen.getByText('Replacement cost'));
     fireEvent.press(await screen.findByRole('button', { name: 'Remove' }));
 
     expect(await screen.findByText('Not enough history')).toBeOnTheScreen();

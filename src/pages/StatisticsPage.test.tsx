@@ -1,5 +1,6 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Rect } from 'react-native-svg';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
 import { startTestApp } from '../../dev/testing/testApp';
@@ -49,6 +50,17 @@ it('gives a screen reader each month’s figure, an empty month’s too', async 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
   expect(chart).toHaveAccessibilityValue({ text: 'November 2026, $0.00, 0 records' });
+});
+
+it('draws a bar for each month with spend, and the mark of the selected one', async () => {
+  await openStatistics();
+  const chart = await findChart();
+
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 164 } } });
+
+  // $100 and $300 on an axis that is 130 pixels high and ends at $300.
+  const heights = chart.findAllByType(Rect).map((rect) => Math.round(rect.props.height));
+  expect(heights).toEqual([43, 130, 2]);
 });
 
 it('opens the selected month in History', async () => {

@@ -88,7 +88,9 @@ export function RepairWorthCard({ repairWorth, vehicle }: RepairWorthCardProps):
         {...(repairWorth.basis === 'replacement'
           ? {
               title: t('analytics.replacementCost.row'),
-              detail: formatMoney(repairWorth.monthlyCostMinor),
+              subtitle: t('analytics.replacementCost.monthly', {
+                amount: formatMoney(repairWorth.monthlyCostMinor),
+              }),
             }
           : {
               title: t('analytics.replacementCost.prompt'),

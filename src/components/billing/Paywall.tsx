@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, FormScreen, Text } from '@/components/ui';
 import { useBillingActions } from '@/hooks/billing/useBillingActions';
@@ -11,12 +11,16 @@ import { spacing } from '@/theme';
 import { BillingNotice } from './BillingNotice';
 import { ProBenefits } from './ProBenefits';
 
+/** With larger text a pinned footer could cover the screen, so the buttons scroll with the rest. */
+const MAX_PINNED_FONT_SCALE = 1.3;
+
 export function Paywall(): ReactElement {
   const { t } = useTranslation();
   const { offer, isLoading, problem: offerProblem, reload } = useOffer();
   const { runAction, pendingAction, problem: actionProblem } = useBillingActions();
   const problem = actionProblem ?? offerProblem;
   const isBusy = pendingAction !== null;
+  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
 
   const footer = (
     <>
@@ -42,7 +46,7 @@ export function Paywall(): ReactElement {
   );
 
   return (
-    <FormScreen title={t('paywall.title')} footer={footer}>
+    <FormScreen title={t('paywall.title')} footer={isFooterPinned && footer}>
       <View style={styles.introduction}>
         <Text variant="headline">
           {t('paywall.headline.start')}
@@ -55,6 +59,7 @@ export function Paywall(): ReactElement {
         </Text>
       </View>
       <ProBenefits />
+      {!isFooterPinned && footer}
       <View>
         {offer && (
           <Text variant="caption" tone="subtle" align="center">

@@ -1,14 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState, getRowPosition, ListGroup, Text, useContentPadding } from '@/components/ui';
 import type { ComparedVehicle } from '@/db/analytics/comparison';
-import { MIN_COMPARED_VEHICLE_COUNT, rankEntries, type ComparisonOrder } from '@/domain/comparison';
+import {
+  COMPARISON_FIGURES,
+  MIN_COMPARED_VEHICLE_COUNT,
+  rankEntries,
+  type ComparisonOrder,
+} from '@/domain/comparison';
 import type { DistanceUnit } from '@/domain/model';
+import { useFigureText } from '@/hooks/analytics/useFigureText';
 import { spacing } from '@/theme';
 
+import { fitsColumn } from './columns';
 import { ComparisonLeaders } from './ComparisonLeaders';
 import { ComparisonRow } from './ComparisonRow';
 import { SortHeader } from './SortHeader';
@@ -28,19 +35,28 @@ const DEFAULT_ORDER: ComparisonOrder = { figure: 'costPerDistance', isBestFirst:
 export function ComparisonList({ entries, unit, periodPicker }: ComparisonListProps): ReactElement {
   const { t } = useTranslation();
   const padding = useContentPadding();
+  const window = useWindowDimensions();
+  const { formatValue } = useFigureText(unit);
   const [order, setOrder] = useState(DEFAULT_ORDER);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const selectedEntries = entries.filter(({ vehicle }) => !excludedIds.includes(vehicle.id));
   const rankedEntries = rankEntries(selectedEntries, order);
   const isComparable = rankedEntries.length >= MIN_COMPARED_VEHICLE_COUNT;
+  const isStacked = selectedEntries.some(({ figures }) =>
+    COMPARISON_FIGURES.some(
+      (figure) => !fitsColumn(formatValue(figure, figures[figure]), figure, window),
+    ),
+  );
 
   return (
     <FlashList
+      // A sort remounts the list: recycled rows would move on screen but keep their reading order.
+      key={`${order.figure} ${order.isBestFirst}`}
       data={isComparable ? [SORT_HEADER, ...rankedEntries] : []}
       keyExtractor={(item) => (item === SORT_HEADER ? item : item.entry.vehicle.id)}
       getItemType={(item) => (item === SORT_HEADER ? item : 'vehicle')}
       stickyHeaderIndices={isComparable ? STICKY_INDEXES : undefined}
-      // Otherwise the list would follow the top row to its new position after a sort.
+      // Otherwise the list would follow the top row to its new position in another period.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       renderItem={({ item, index, target }) =>
@@ -52,7 +68,7 @@ export function ComparisonList({ entries, unit, periodPicker }: ComparisonListPr
           </View>
         ) : (
           <ListGroup position={getRowPosition(index - 1, rankedEntries.length)}>
-            <ComparisonRow ranked={item} unit={unit} />
+            <ComparisonRow ranked={item} unit={unit} isStacked={isStacked} />
           </ListGroup>
         )
       }

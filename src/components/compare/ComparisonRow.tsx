@@ -13,18 +13,18 @@ import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
-import { columnStyles } from './columnStyles';
+import { columnStyles } from './columns';
 
 interface ComparisonRowProps {
   ranked: RankedEntry<ComparedVehicle>;
   unit: DistanceUnit;
+  /** Puts each figure on a labeled line of its own, for values too wide for their columns. */
+  isStacked: boolean;
 }
 
 const MAX_SCORE = 100;
-/** A longer amount, such as IDR 25,000,000, is set in smaller type to fit its column. */
-const MAX_REGULAR_VALUE_LENGTH = 10;
 
-export function ComparisonRow({ ranked, unit }: ComparisonRowProps): ReactElement {
+export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): ReactElement {
   const { vehicle, distance, health, figures } = ranked.entry;
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
@@ -44,7 +44,6 @@ export function ComparisonRow({ ranked, unit }: ComparisonRowProps): ReactElemen
     caption: figure === 'score' ? getScoreCaption() : null,
     bestLabel: ranked.ranks[figure].isBest ? t('analytics.compare.best') : null,
   }));
-  const hasLongValue = cells.some(({ text }) => text.length > MAX_REGULAR_VALUE_LENGTH);
   const cellDescriptions = cells.map(({ figure, text, caption, bestLabel }) =>
     [getLabel(figure), text, caption, bestLabel].filter(Boolean).join(' '),
   );
@@ -63,18 +62,19 @@ export function ComparisonRow({ ranked, unit }: ComparisonRowProps): ReactElemen
             {distanceText}
           </Text>
         </View>
-        <View style={columnStyles.row}>
+        <View style={isStacked ? styles.stack : columnStyles.row}>
           {cells.map(({ figure, text, caption, bestLabel }) => (
-            <View key={figure} style={[columnStyles[figure], styles.cell]}>
-              <Text
-                adjustsFontSizeToFit
-                numberOfLines={1}
-                variant={hasLongValue ? 'caption' : 'bodyStrong'}
-                weight="semibold"
-                tone={bestLabel ? 'primary' : 'default'}
-              >
-                {text}
-              </Text>
+            <View key={figure} style={[!isStacked && columnStyles[figure], styles.cell]}>
+              <View style={styles.figure}>
+                {isStacked && (
+                  <Text variant="secondary" tone="subtle">
+                    {getLabel(figure)}
+                  </Text>
+                )}
+                <Text variant="bodyStrong" tone={bestLabel ? 'primary' : 'default'}>
+                  {text}
+                </Text>
+              </View>
               {figure === 'score' ? (
                 <ProgressBar
                   value={(figures.score ?? 0) / MAX_SCORE}
@@ -103,5 +103,13 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs, paddingVertical: 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
+  stack: { gap: spacing.sm },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   cell: { gap: spacing.xs },
 });

@@ -9,7 +9,7 @@ import type { DistanceUnit } from '@/domain/model';
 import { useFigureText } from '@/hooks/analytics/useFigureText';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import { columnStyles } from './columnStyles';
+import { columnStyles } from './columns';
 
 interface SortHeaderProps {
   order: ComparisonOrder;

@@ -43,7 +43,8 @@ export const analytics: Translation<'analytics'> = {
   replacementCost: {
     prompt: 'Rate für ein anderes Auto angeben',
     promptReason: 'Für das Urteil: behalten oder ersetzen',
-    row: 'Anderes Auto pro Monat',
+    row: 'Rate für ein anderes Auto',
+    monthly: '{{amount}} im Monat',
     title: 'Was würde ein anderes Auto kosten?',
     explanation:
       'Gib die Kredit- oder Leasingrate samt Mehrkosten der Versicherung an. Zwölf Raten werden mit deinen Reparaturen und Ersatzteilen der letzten 12 Monate verglichen.',

@@ -16,7 +16,7 @@ export const analytics = {
     zone: { keep: 'Keep', watch: 'Watch', replace: 'Replace', steady: 'Steady', rising: 'Rising' },
     sentence: {
       replacement:
-        'Repairs cost <bold>{{monthlyRepairs}} a month</bold> this past year, <bold>{{percent}}</bold> of a {{payment}} replacement payment.',
+        'Repairs cost <bold>{{monthlyRepairs}} a month</bold> this past year, <bold>{{percent}}</bold> of the {{payment}} replacement payment.',
       trend:
         'This past year cost <bold>{{recent}} {{perUnit}}</bold>, <bold>{{percent}}</bold> of the {{earlier}} before it.',
     },
@@ -35,7 +35,8 @@ export const analytics = {
   replacementCost: {
     prompt: 'Add a replacement’s monthly cost',
     promptReason: 'For a keep-or-replace verdict',
-    row: 'Replacement per month',
+    row: 'Replacement cost',
+    monthly: '{{amount}} a month',
     title: 'What would another car cost?',
     explanation:
       'Enter the loan or lease payment, plus any extra insurance. Twelve of these are weighed against your last 12 months of repairs and replaced parts.',
