@@ -54,7 +54,7 @@ const restrictedSyntax = [
 module.exports = defineConfig(
   globalIgnores([
     '{android,coverage,ios,server,test-results}/',
-    '**/{.expo,dist,generated}/',
+    '**/{.data,.expo,dist,generated}/',
     'src/db/migrations/',
   ]),
   expoConfig,
@@ -91,6 +91,11 @@ module.exports = defineConfig(
       'no-restricted-properties': ['error', ...hermesMissingProperties],
       'no-restricted-syntax': ['error', ...restrictedSyntax],
     },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+    files: ['e2e/support/*.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['src/domain/**/*.ts'],

@@ -58,7 +58,7 @@ describeContract('/auth', (api) => {
   test('five incorrect attempts invalidate a code', async () => {
     const email = createUniqueEmail();
     const code = await api.requestCode(email);
-    for (const _attempt of range(5)) {
+    for (let attempt = 0; attempt < 5; attempt++) {
       expect(await post('code/verify', { email, code: getIncorrectCode(code) })).toMatchObject(
         createErrorMatcher(400, 'invalid_code'),
       );
@@ -99,7 +99,7 @@ describeContract('/auth', (api) => {
 
   test('the eleventh password attempt in an hour is refused', async () => {
     const body = { email: createUniqueEmail(), password: 'incorrect' };
-    for (const _attempt of range(10)) await post('password', body);
+    for (let attempt = 0; attempt < 10; attempt++) await post('password', body);
 
     expect(await post('password', body)).toMatchObject(
       createErrorMatcher(429, 'too_many_password_failures'),

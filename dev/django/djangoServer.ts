@@ -12,7 +12,7 @@ import { listMailedCodes } from './mailDirectory';
 import {
   CELERY_WORKER,
   createServerCommand,
-  loadDevEnvironment,
+  getDatabaseUrl,
   PREPARE_DATABASE,
   REMOVE_DATABASE,
   UVICORN,
@@ -27,12 +27,6 @@ export interface DjangoServer extends ApiServer {
 /** Polls for up to 60 s. */
 const POLLING_OPTIONS = { delay: 100, retries: 600 };
 
-function createPrivateDatabaseUrl(): string {
-  const url = new URL(loadDevEnvironment().DATABASE_URL!);
-  url.pathname = `odoledger_test_${randomUUID().slice(0, 8)}`;
-  return url.href;
-}
-
 /**
  * Starts uvicorn and a Celery worker with their own port, database, Redis keys and files, all of
  * which disposal removes. `overrides` replaces environment variables.
@@ -42,7 +36,7 @@ export async function startDjangoServer(overrides: Environment = {}): Promise<Dj
   const mailDirectory = path.join(directory.path, 'mail');
   mkdirSync(mailDirectory);
   const environment = {
-    DATABASE_URL: createPrivateDatabaseUrl(),
+    DATABASE_URL: getDatabaseUrl(`odoledger_test_${randomUUID().slice(0, 8)}`),
     EMAIL_URL: `filemail:///${mailDirectory}`,
     LOG_LEVEL: 'ERROR',
     MEDIA_ROOT: path.join(directory.path, 'media'),

@@ -16,6 +16,13 @@ export function loadDevEnvironment(): Environment {
   return environment;
 }
 
+/** `DATABASE_URL` with another database name. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(loadDevEnvironment().DATABASE_URL!);
+  url.pathname = databaseName;
+  return url.href;
+}
+
 /** A command of the server's virtual environment. It runs in server/ with dev_settings.py. */
 export function createServerCommand(commandLine: string[], overrides: Environment = {}): Command {
   return {

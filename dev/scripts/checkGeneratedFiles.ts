@@ -2,7 +2,7 @@ import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import drizzleConfig from '../../drizzle.config';
-import { createServerCommand } from '../django/serverCommands';
+import { createServerCommand, getDatabaseUrl } from '../django/serverCommands';
 import { runCommand, STDERR_ONLY } from '../tools/commands';
 import { LEGAL_TEXT_PATH, serializeLegalText } from '../tools/legalText';
 import { createTemporaryDirectory } from '../tools/paths';
@@ -21,7 +21,8 @@ async function checkOpenApiFile(): Promise<void> {
 
 async function checkDjangoMigrations(): Promise<void> {
   const commandLine = ['python', 'manage.py', 'makemigrations', '--check', '--dry-run'];
-  await runCommand(createServerCommand(commandLine));
+  // The command reads the migration history, and the development database may not exist yet.
+  await runCommand(createServerCommand(commandLine, { DATABASE_URL: getDatabaseUrl('postgres') }));
 }
 
 async function checkSqliteMigrations(): Promise<void> {
