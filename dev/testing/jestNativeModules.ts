@@ -5,11 +5,11 @@ import { NativeModules } from 'react-native';
 
 // These libraries have no native side under Jest. Each ships the mock that replaces it.
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
 // On Android the date picker looks up its four dialogs on import, and it ships no mock for them.
