@@ -1,7 +1,6 @@
 import { and, desc, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 
-import { upsertRows } from '../bulk';
+import { isAnyOf } from '../bulk';
 import type { Executor, Transaction } from '../database';
 import { deleteHealthItems } from '../health/healthItemWrites';
 import { deleteReadings } from '../odometer/readingWrites';
@@ -9,7 +8,7 @@ import { deleteRecords } from '../records/recordWrites';
 import {
   healthItems,
   importBatches,
-  importBatchRows,
+  importBatchPages,
   odometerReadings,
   type PurchaseChange,
   recordItems,
@@ -23,9 +22,7 @@ import { deleteVehicles, saveVehicles } from '../vehicles/vehicleWrites';
 export type ImportBatch = typeof importBatches.$inferSelect;
 
 /** Older imports can no longer be undone as a whole. */
-export const UNDOABLE_BATCH_COUNT = 5;
-
-const ROWS_PER_DELETE = 250;
+const UNDOABLE_BATCH_COUNT = 5;
 
 /** Newest first. */
 export function listImportBatches(executor: Executor): Promise<ImportBatch[]> {
@@ -36,7 +33,7 @@ export function listImportBatches(executor: Executor): Promise<ImportBatch[]> {
 }
 
 async function forgetBatches(transaction: Transaction, batchIds: string[]): Promise<void> {
-  await transaction.delete(importBatchRows).where(inArray(importBatchRows.batchId, batchIds));
+  await transaction.delete(importBatchPages).where(inArray(importBatchPages.batchId, batchIds));
   await transaction.delete(importBatches).where(inArray(importBatches.id, batchIds));
   transaction.markChanged('ledger');
 }
@@ -50,28 +47,31 @@ export async function saveImportBatch(transaction: Transaction, batch: ImportBat
   );
 }
 
-export function addBatchRows(
+export async function addBatchRows(
   transaction: Transaction,
   batchId: string,
   type: SyncedRowType,
   rowIds: string[],
 ): Promise<void> {
-  return upsertRows(
-    transaction,
-    importBatchRows,
-    rowIds.map((rowId) => ({ batchId, type, rowId })),
-  );
+  if (rowIds.length > 0)
+    await transaction.insert(importBatchPages).values({ batchId, type, rowIds });
 }
 
-function selectRowIds(executor: Executor, batchId: string, type: SyncedRowType) {
-  return executor
-    .select({ id: importBatchRows.rowId })
-    .from(importBatchRows)
-    .where(and(eq(importBatchRows.batchId, batchId), eq(importBatchRows.type, type)));
+async function listIdPages(
+  executor: Executor,
+  batchId: string,
+  type: SyncedRowType,
+): Promise<string[][]> {
+  const pages = await executor
+    .select({ rowIds: importBatchPages.rowIds })
+    .from(importBatchPages)
+    .where(and(eq(importBatchPages.batchId, batchId), eq(importBatchPages.type, type)));
+  return pages.map(({ rowIds }) => rowIds);
 }
 
 /** Deletes the batch's vehicles and custom items, except for those that other entries now use. */
 async function deleteUnusedParents(transaction: Transaction, batchId: string): Promise<void> {
+  const vehicleIds = (await listIdPages(transaction, batchId, 'vehicle')).flat();
   const hasNoEntries = (table: typeof serviceRecords | typeof odometerReadings) =>
     notExists(
       transaction
@@ -84,7 +84,7 @@ async function deleteUnusedParents(transaction: Transaction, batchId: string): P
     .from(vehicles)
     .where(
       and(
-        inArray(vehicles.id, selectRowIds(transaction, batchId, 'vehicle')),
+        isAnyOf(vehicles.id, vehicleIds),
         hasNoEntries(serviceRecords),
         hasNoEntries(odometerReadings),
       ),
@@ -94,6 +94,7 @@ async function deleteUnusedParents(transaction: Transaction, batchId: string): P
     emptyVehicles.map(({ id }) => id),
   );
 
+  const itemIds = (await listIdPages(transaction, batchId, 'healthItem')).flat();
   const itemLinks = transaction
     .select({ recordId: recordItems.recordId })
     .from(recordItems)
@@ -106,12 +107,7 @@ async function deleteUnusedParents(transaction: Transaction, batchId: string): P
   const unusedItems = await transaction
     .select({ id: healthItems.id })
     .from(healthItems)
-    .where(
-      and(
-        inArray(healthItems.id, selectRowIds(transaction, batchId, 'healthItem')),
-        notExists(itemLinks),
-      ),
-    );
+    .where(and(isAnyOf(healthItems.id, itemIds), notExists(itemLinks)));
   await deleteHealthItems(
     transaction,
     unusedItems.map(({ id }) => id),
@@ -135,17 +131,11 @@ async function restorePurchase(
 
 /** Deletes what the import created, through the ordinary write paths, so that the undo syncs. */
 export async function undoImportBatch(transaction: Transaction, batch: ImportBatch): Promise<void> {
-  for (const [type, deleteEntries] of [
-    ['serviceRecord', deleteRecords],
-    ['odometerReading', deleteReadings],
-  ] as const) {
-    const rows = await selectRowIds(transaction, batch.id, type);
-    for (const ids of chunk(
-      rows.map(({ id }) => id),
-      ROWS_PER_DELETE,
-    )) {
-      await deleteEntries(transaction, ids);
-    }
+  for (const recordIds of await listIdPages(transaction, batch.id, 'serviceRecord')) {
+    await deleteRecords(transaction, recordIds);
+  }
+  for (const readingIds of await listIdPages(transaction, batch.id, 'odometerReading')) {
+    await deleteReadings(transaction, readingIds);
   }
   await deleteUnusedParents(transaction, batch.id);
   for (const change of [...batch.purchaseChanges].reverse()) {

@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Vehicle } from '../../domain/model';
 import type { SyncedRowType } from './outbox';
@@ -23,13 +23,9 @@ export const importBatches = sqliteTable('import_batches', {
   purchaseChanges: text('purchase_changes', { mode: 'json' }).$type<PurchaseChange[]>().notNull(),
 });
 
-/** The rows that each import created. Not synced. */
-export const importBatchRows = sqliteTable(
-  'import_batch_rows',
-  {
-    batchId: text('batch_id').notNull(),
-    type: text('type').$type<SyncedRowType>().notNull(),
-    rowId: text('row_id').notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.batchId, table.type, table.rowId] })],
-);
+/** The ids of the rows that each import created, in pages that are only read whole. Not synced. */
+export const importBatchPages = sqliteTable('import_batch_pages', {
+  batchId: text('batch_id').notNull(),
+  type: text('type').$type<SyncedRowType>().notNull(),
+  rowIds: text('row_ids', { mode: 'json' }).$type<string[]>().notNull(),
+});

@@ -15,7 +15,7 @@ import { type ImportPlan, NEW_VEHICLE, type VehiclePlan } from './plan/planTypes
 import { selectEarlierPurchase } from './plan/purchase';
 import { createScheduler } from './scheduler';
 
-const ROWS_PER_WRITE = 250;
+const ROWS_PER_WRITE = 500;
 
 const RECORD_FIELDS = [
   'date',

@@ -30,8 +30,7 @@ function decodeEscapes(text = ''): string {
  */
 function findOdometerIndex({ header, rows }: Section): number {
   return [0, 1].findIndex(
-    (index) =>
-      /\(.+\)$/.test(header[index] ?? '') || isDateCell(rows[0]?.cells[index + 1] ?? ''),
+    (index) => /\(.+\)$/.test(header[index] ?? '') || isDateCell(rows[0]?.cells[index + 1] ?? ''),
   );
 }
 
@@ -111,7 +110,9 @@ export const drivvoAdapter: FormatAdapter = {
     return {
       tables: sections
         .filter((section) => !isVehicleSection(section))
-        .map((section) => (isEntrySection(section) ? defineSectionTable : defineSkippedTable)(section)),
+        .map((section) =>
+          (isEntrySection(section) ? defineSectionTable : defineSkippedTable)(section),
+        ),
       vehicles: vehicles.map((vehicle) => {
         const name = decodeEscapes(vehicle.name);
         return { ...vehicle, name, key: name };

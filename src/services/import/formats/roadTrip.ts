@@ -2,7 +2,13 @@ import { normalizeLabel } from '../text/normalizeLabel';
 import { HOME_CURRENCY } from '../values/currencies';
 import { findDistanceUnit } from '../values/units';
 import type { FormatAdapter, SourceEntry, SourceTable } from './sourceFormat';
-import { defineSkippedTable, filterSections, findColumnIndex, type Section, splitSections } from './tables';
+import {
+  defineSkippedTable,
+  filterSections,
+  findColumnIndex,
+  type Section,
+  splitSections,
+} from './tables';
 
 const SIGNATURE = /^road trip csv/i;
 const SECTION_MARKER =

@@ -1,14 +1,17 @@
-import { mapValues, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import { findLabelMeaning } from '../text/classification';
 import { isCurrencyText } from '../values/currencies';
 import { isBlankCell } from '../values/numbers';
 import { findDistanceUnit } from '../values/units';
-import type { ColumnMapping } from './columnMapping';
+import type { ColumnField, ColumnMapping } from './columnMapping';
 import type { SourceEntry, SourceLayout } from './sourceFormat';
 import type { Table } from './tables';
 
 type EntryType = Pick<SourceEntry, 'kind' | 'costType'>;
+
+/** A sheet with none of these is a list of odometer readings. */
+const COST_FIELDS: ColumnField[] = ['description', 'total', 'partNames', 'partsCost', 'labor'];
 
 function findEntryType(label: string): EntryType | null {
   switch (findLabelMeaning(label)) {
@@ -34,46 +37,47 @@ export function readSheetLayout({ header, rows }: Table, mapping: ColumnMapping)
   const headerCurrency = getHeader(mapping.total)
     .split(/[\s()[\]]+/)
     .find((word) => /^([A-Z]{3}|[^\w])$/.test(word) && isCurrencyText(word));
-  const hasAmountColumn = [mapping.total, mapping.partsCost, mapping.labor].some(
-    (columnIndex) => columnIndex !== undefined,
-  );
+  const hasCostColumns = COST_FIELDS.some((field) => field in mapping);
   const findCachedEntryType = memoize(findEntryType);
 
-  function readEntry(cells: string[]): SourceEntry {
-    const {
-      date = '',
-      category = '',
-      fuelVolume = '',
-      ...fields
-    } = mapValues(mapping, (columnIndex = -1) => {
-      const cell = cells[columnIndex] ?? '';
-      return isBlankCell(cell) ? '' : cell;
-    });
-    const entry: SourceEntry = {
-      ...fields,
-      kind: 'cost',
-      date,
-      unit,
-      currency: fields.currency || headerCurrency,
-      categoryName: category,
-    };
-    const statedType =
-      findCachedEntryType(category) ?? findCachedEntryType(fields.description ?? '');
-    if (statedType) return { ...entry, ...statedType };
+  function inferEntryType(entry: SourceEntry, fuelVolume: string): EntryType {
+    const { categoryName = '', description = '', partNames } = entry;
+    const statedType = findCachedEntryType(categoryName) ?? findCachedEntryType(description);
+    if (statedType) return statedType;
+    if (!description && !partNames && /[1-9]/.test(fuelVolume)) return { kind: 'fuel' };
+    if (categoryName === '') return { kind: hasCostColumns ? 'cost' : 'reading' };
 
-    const describesWork = Boolean(fields.description || fields.partNames);
-    if (!describesWork && /[1-9]/.test(fuelVolume)) return { ...entry, kind: 'fuel' };
-    if (
-      !describesWork &&
-      category === '' &&
-      !hasAmountColumn &&
-      mapping.description === undefined
-    ) {
-      return { ...entry, kind: 'reading' };
-    }
     // A category code says nothing about the cost, which may be insurance or the purchase price.
-    const isService = /\p{L}/u.test(category);
-    return category === '' ? entry : { ...entry, costType: { name: category, isService } };
+    return {
+      kind: 'cost',
+      costType: { name: categoryName, isService: /\p{L}/u.test(categoryName) },
+    };
   }
+
+  function readEntry(cells: string[]): SourceEntry {
+    function readCell(field: ColumnField): string {
+      const columnIndex = mapping[field];
+      const cell = columnIndex === undefined ? undefined : cells[columnIndex];
+      return cell === undefined || isBlankCell(cell) ? '' : cell;
+    }
+    const entry: SourceEntry = {
+      kind: 'cost',
+      vehicle: readCell('vehicle'),
+      date: readCell('date'),
+      odometer: readCell('odometer'),
+      unit,
+      total: readCell('total'),
+      labor: readCell('labor'),
+      partsCost: readCell('partsCost'),
+      currency: readCell('currency') || headerCurrency,
+      categoryName: readCell('category'),
+      description: readCell('description'),
+      partNames: readCell('partNames'),
+      notes: readCell('notes'),
+      vendor: readCell('vendor'),
+    };
+    return Object.assign(entry, inferEntryType(entry, readCell('fuelVolume')));
+  }
+
   return { tables: [{ header, rows, readEntry }] };
 }

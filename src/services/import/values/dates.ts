@@ -109,4 +109,3 @@ export function isDateCell(text: string): boolean {
   // A bare number may be a date's serial number, but more often it is an odometer value.
   return !/^\d+([.,]\d+)?$/.test(text) && Object.values(readings).some((date) => date !== null);
 }
-

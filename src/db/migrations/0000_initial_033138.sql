@@ -9,11 +9,10 @@ CREATE TABLE `entitlement` (
 	`last_verified_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `import_batch_rows` (
+CREATE TABLE `import_batch_pages` (
 	`batch_id` text NOT NULL,
 	`type` text NOT NULL,
-	`row_id` text NOT NULL,
-	PRIMARY KEY(`batch_id`, `type`, `row_id`)
+	`row_ids` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `import_batches` (
