@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import type { Database } from '@/db/database';
 import { getAggregate, ROW_TYPES_PARENTS_FIRST, type TypedRow } from '@/db/sync/rowTypes';
 import { createPublicClient } from '@/services/api/apiClient';
@@ -16,7 +18,7 @@ export function createSyncSender(apiUrl: string, accessToken: string): SendSyncR
   const api = createPublicClient({ baseURL: apiUrl });
   api.defaults.headers.Authorization = `Bearer ${accessToken}`;
   // A busy test process would otherwise reuse connections that the server has closed as idle.
-  api.defaults.headers.Connection = 'close';
+  api.defaults.httpAgent = new Agent({ keepAlive: false });
   return (request) => postSyncRequest(api, request);
 }
 
