@@ -1,11 +1,11 @@
 from django.urls import include, path
 
 from core.views import HealthView
-from vehicles.views import SyncView
+from vehicles.views import sync_view
 
 urlpatterns = [
     path("health", HealthView.as_view()),
-    path("sync", SyncView.as_view()),
+    path("sync", sync_view),
     path("", include("accounts.urls")),
     path("", include("pages.urls")),
     path("", include("photos.urls")),

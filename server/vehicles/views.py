@@ -1,4 +1,3 @@
-from django.utils.decorators import method_decorator
 from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -9,6 +8,7 @@ from accounts.authentication import get_user
 from core.errors import ApiError, ErrorCode
 from core.schema import describe_errors
 from core.serializers import validate_request
+from vehicles.concurrency import limit_concurrency
 from vehicles.serializers.protocol import (
     PROTOCOL_VERSION,
     ProtocolVersionSerializer,
@@ -22,7 +22,6 @@ from vehicles.services.sync import sync_account
 RESPONSE_SERIALIZER = SyncResponseSerializer()
 
 
-@method_decorator(gzip_page, name="dispatch")
 class SyncView(APIView):
     @extend_schema(
         operation_id="syncRows",
@@ -49,3 +48,8 @@ class SyncView(APIView):
             changes=[parse_change(change) for change in body["changes"]],
         )
         return Response(RESPONSE_SERIALIZER.to_representation(outcome))
+
+
+# A sync is CPU-bound and holds a database connection throughout. Without the queue, a burst would
+# exhaust the connection pool and fail other routes too. The app waits 60 seconds for a response.
+sync_view = limit_concurrency(gzip_page(SyncView.as_view()), request_count=4, timeout_seconds=50)

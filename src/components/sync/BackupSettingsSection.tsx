@@ -51,7 +51,7 @@ export function BackupSettingsSection(): ReactElement {
           onValueChange={setEnabled}
         />
         <ListRow
-          icon="git-compare-outline"
+          icon="git-merge-outline"
           title={t('sync.review.title')}
           subtitle={
             count > 0

@@ -50,7 +50,7 @@ describe('Garage on a new phone', () => {
   it('offers a retry while offline, and is empty only once the server has said so', async () => {
     const respond = jest.fn(failOffline);
     await (await startSyncedApp(respond)).render('/');
-    expect(await screen.findByText('Your backup is not fully here yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Waiting for your backup')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add a vehicle meanwhile' })).toBeOnTheScreen();
 
     respond.mockImplementation(acceptAll);

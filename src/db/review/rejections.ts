@@ -78,7 +78,11 @@ export async function discardRejectedChange(
   if (rejection === undefined) return;
   const serverRow = rejection.serverRow as TypedRow['row'] | null;
   await getAggregate(local.type).storeRows(transaction, [
-    serverRow ?? { ...local.row, deletedAt: transaction.startedAt },
+    serverRow ?? {
+      ...local.row,
+      revision: transaction.createUuid(),
+      deletedAt: transaction.startedAt,
+    },
   ]);
   transaction.markChanged('sync');
 }

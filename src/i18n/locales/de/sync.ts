@@ -4,7 +4,7 @@ export const sync: Translation<'sync'> = {
   backup: {
     title: 'Sicherung',
     switch: 'Im Konto sichern',
-    switchHint: 'Schützt dein Serviceheft und hält deine Handys auf demselben Stand',
+    switchHint: 'Schützt dein Serviceheft und gleicht deine Handys ab',
     unsupportedHint: 'Dieser Server bietet keine Sicherung',
     backUpNow: 'Jetzt sichern',
     paused: 'Sicherung pausiert',
@@ -34,7 +34,7 @@ export const sync: Translation<'sync'> = {
     running: 'Dein Serviceheft kommt zurück',
     runningHint:
       '{{percent}} erledigt. Nach einer Unterbrechung geht es an derselben Stelle weiter.',
-    interrupted: 'Deine Sicherung ist noch nicht ganz da',
+    interrupted: 'Warten auf deine Sicherung',
     addVehicle: 'Inzwischen ein Fahrzeug anlegen',
   },
   signOutWarning_one:
@@ -76,13 +76,13 @@ export const sync: Translation<'sync'> = {
   orphan: {
     section: 'Gelöscht, aber noch in Gebrauch',
     vehicle_one:
-      'Dieses Fahrzeug wurde gelöscht, aber auf einem anderen Handy wurde 1 Eintrag dafür gespeichert.',
+      'Dieses Fahrzeug wurde gelöscht, aber inzwischen wurde 1 Eintrag dafür gespeichert.',
     vehicle_other:
-      'Dieses Fahrzeug wurde gelöscht, aber auf einem anderen Handy wurden {{value}} Einträge dafür gespeichert.',
+      'Dieses Fahrzeug wurde gelöscht, aber inzwischen wurden {{value}} Einträge dafür gespeichert.',
     serviceRecord_one:
-      'Dieser Eintrag wurde gelöscht, aber auf einem anderen Handy wurde 1 Foto dafür gespeichert.',
+      'Dieser Eintrag wurde gelöscht, aber inzwischen wurde 1 Foto dafür gespeichert.',
     serviceRecord_other:
-      'Dieser Eintrag wurde gelöscht, aber auf einem anderen Handy wurden {{value}} Fotos dafür gespeichert.',
+      'Dieser Eintrag wurde gelöscht, aber inzwischen wurden {{value}} Fotos dafür gespeichert.',
     restore: 'Wiederherstellen',
     restored: 'Wiederhergestellt. Was mit gelöscht wurde, kommt mit der nächsten Sicherung zurück.',
     delete: 'Alles löschen',

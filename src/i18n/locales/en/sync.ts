@@ -30,7 +30,7 @@ export const sync = {
     checkingHint: 'If you have used Odoledger before, your log comes back now.',
     running: 'Restoring your log',
     runningHint: '{{percent}} done. If this is interrupted, it continues where it stopped.',
-    interrupted: 'Your backup is not fully here yet',
+    interrupted: 'Waiting for your backup',
     addVehicle: 'Add a vehicle meanwhile',
   },
   signOutWarning_one:
@@ -71,12 +71,12 @@ export const sync = {
   },
   orphan: {
     section: 'Deleted but still in use',
-    vehicle_one: 'This vehicle was deleted, but 1 entry was saved for it on another phone.',
+    vehicle_one: 'This vehicle was deleted, but 1 entry was saved for it in the meantime.',
     vehicle_other:
-      'This vehicle was deleted, but {{value}} entries were saved for it on another phone.',
-    serviceRecord_one: 'This record was deleted, but 1 photo was saved for it on another phone.',
+      'This vehicle was deleted, but {{value}} entries were saved for it in the meantime.',
+    serviceRecord_one: 'This record was deleted, but 1 photo was saved for it in the meantime.',
     serviceRecord_other:
-      'This record was deleted, but {{value}} photos were saved for it on another phone.',
+      'This record was deleted, but {{value}} photos were saved for it in the meantime.',
     restore: 'Restore',
     restored: 'Restored. What was deleted with it returns with the next backup.',
     delete: 'Delete all',
