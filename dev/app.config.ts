@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   scheme: 'odoledger',
   platforms: ['android', 'ios', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single' },
 };
 
 export default config;
