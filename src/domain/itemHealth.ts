@@ -123,13 +123,27 @@ export function evaluateItem(
   const distance = getDistanceProgress(item, currentOdometer);
   const calendar = getCalendarProgress(item, currentDate);
   const missingInput = findMissingInput(item, calendar);
-  const progress = { ...item, distance, calendar, missingInput };
-  if (missingInput !== null) {
-    return { ...progress, status: 'unknown', wear: 0, limitingInterval: null };
-  }
-  const wear = Math.max(distance?.wear ?? 0, calendar?.wear ?? 0);
-  const limitingInterval = distance?.wear === wear ? 'distance' : 'calendar';
-  return { ...progress, status: getWearStatus(wear), wear, limitingInterval };
+  const isKnown = missingInput === null;
+  const wear = isKnown ? Math.max(distance?.wear ?? 0, calendar?.wear ?? 0) : 0;
+  const largerInterval = distance?.wear === wear ? 'distance' : 'calendar';
+  // Named fields, because a spread over a fleet's items is measurably slower.
+  return {
+    id: item.id,
+    vehicleId: item.vehicleId,
+    key: item.key,
+    name: item.name,
+    intervalDistance: item.intervalDistance,
+    intervalDays: item.intervalDays,
+    source: item.source,
+    initialDueDate: item.initialDueDate,
+    lastService: item.lastService,
+    distance,
+    calendar,
+    missingInput,
+    wear,
+    status: isKnown ? getWearStatus(wear) : 'unknown',
+    limitingInterval: isKnown ? largerInterval : null,
+  };
 }
 
 /** Returns the interval that sets the item's wear; null when its status is `unknown`. */

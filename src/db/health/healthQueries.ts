@@ -65,13 +65,25 @@ export async function listTrackedItems(
     .leftJoin(recordItems, sql`${recordItems}.rowid = ${lastServiceRowId}`)
     .where(matchLiveVehicles(vehicleId));
 
-  return rows.map(({ intervalMeters, unit, recordId, date, odometerMeters, ...item }) => ({
-    ...item,
-    intervalDistance: convertOptionalFromMeters(intervalMeters, unit),
+  // Named fields, because a rest and a spread over a fleet's items are measurably slower.
+  return rows.map((row) => ({
+    id: row.id,
+    revision: row.revision,
+    vehicleId: row.vehicleId,
+    key: row.key,
+    name: row.name,
+    intervalDistance: convertOptionalFromMeters(row.intervalMeters, row.unit),
+    intervalDays: row.intervalDays,
+    source: row.source,
+    initialDueDate: row.initialDueDate,
     lastService:
-      recordId === null || date === null
+      row.recordId === null || row.date === null
         ? null
-        : { recordId, date, odometer: convertOptionalFromMeters(odometerMeters, unit) },
+        : {
+            recordId: row.recordId,
+            date: row.date,
+            odometer: convertOptionalFromMeters(row.odometerMeters, row.unit),
+          },
   }));
 }
 
