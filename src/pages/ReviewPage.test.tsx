@@ -129,7 +129,7 @@ describe('a rejected change', () => {
 
   it('names the fields and opens the form', async () => {
     const router = await app.render('/review');
-    expect(await screen.findByText(/did not accept: Parts, Notes\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/correct: Parts, Notes\./)).toBeOnTheScreen();
 
     await pressButton('Edit');
 

@@ -50,18 +50,16 @@ export function BackupSettingsSection(): ReactElement {
           disabled={!services.isSyncSupported}
           onValueChange={setEnabled}
         />
-        <ListRow
-          icon="git-merge-outline"
-          title={t('sync.review.title')}
-          subtitle={
-            count > 0
-              ? t('sync.review.needed', { count, value: formatInteger(count) })
-              : t('sync.review.nothing')
-          }
-          subtitleTone={count > 0 ? 'warning' : 'subtle'}
-          hasChevron
-          onPress={() => router.push('/review')}
-        />
+        {count > 0 && (
+          <ListRow
+            icon="layers-outline"
+            title={t('sync.review.title')}
+            subtitle={t('sync.review.needed', { count, value: formatInteger(count) })}
+            subtitleTone="warning"
+            hasChevron
+            onPress={() => router.push('/review')}
+          />
+        )}
       </ListGroup>
     </Section>
   );

@@ -14,7 +14,7 @@ const ICON_BY_TYPE = {
   odometerReading: 'speedometer-outline',
   photo: 'image-outline',
   preferences: 'settings-outline',
-  conflict: 'git-merge-outline',
+  conflict: 'layers-outline',
 } satisfies Record<string, IconName>;
 
 /** The props that the cards of all entry kinds share. */

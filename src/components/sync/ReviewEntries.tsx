@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Section, Text } from '@/components/ui';
 import { keepAllCurrentVersions } from '@/db/review/conflicts';
 import type { Review } from '@/db/review/review';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createReviewPhrases } from '@/i18n/reviewPhrases';
+import { spacing } from '@/theme';
 
 import { ConflictCard } from './ConflictCard';
 import { OrphanCard } from './OrphanCard';
@@ -42,7 +44,7 @@ export function ReviewEntries({ review, onDecide }: ReviewEntriesProps): ReactEl
   };
 
   return (
-    <>
+    <View style={styles.sections}>
       {rejectedChanges.length > 0 && (
         <Section title={t('sync.rejection.section')}>
           {rejectedChanges.map((change) => (
@@ -75,6 +77,11 @@ export function ReviewEntries({ review, onDecide }: ReviewEntriesProps): ReactEl
           })}
         </Text>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The first section's label brings its own top padding.
+  sections: { gap: spacing.md, marginTop: -spacing.md },
+});

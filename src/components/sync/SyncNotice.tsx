@@ -31,7 +31,7 @@ export function SyncNotice(): ReactElement | null {
   if (count === 0) return null;
   return (
     <Notice
-      icon="git-merge-outline"
+      icon="layers-outline"
       title={t('sync.review.needed', { count, value: formatInteger(count) })}
       message={t('sync.review.neededHint')}
       action={{ label: t('sync.review.open'), onPress: () => router.push('/review') }}

@@ -92,7 +92,7 @@ export const sync: Translation<'sync'> = {
   rejection: {
     section: 'Nicht gesichert',
     invalidFields:
-      'Die Sicherung hat nicht angenommen: {{fields}}. Die Änderung ist nur auf diesem Handy gespeichert.',
+      'Das ist nur auf diesem Handy gespeichert. Korrigiere für die Sicherung: {{fields}}.',
     invalid_row:
       'Die Sicherung hat diese Änderung nicht angenommen. Sie ist nur auf diesem Handy gespeichert.',
     unknown_parent:

@@ -85,7 +85,7 @@ export const sync = {
   },
   rejection: {
     section: 'Not backed up',
-    invalidFields: 'The backup did not accept: {{fields}}. It is saved on this phone only.',
+    invalidFields: 'This is saved on this phone only. To back it up, correct: {{fields}}.',
     invalid_row: 'The backup did not accept this change. It is saved on this phone only.',
     unknown_parent:
       'What this belongs to is missing from the backup. It is saved on this phone only.',
