@@ -7,6 +7,7 @@ from testing.concurrency import run_concurrently
 from testing.factories import PASSWORD, SessionFactory, UserFactory
 from testing.images import list_files, upload_photo
 from testing.mail import get_wrong_code, receive_code
+from vehicles.tests.phone import ROW_TYPES, build_creation, build_parents, send_changes
 
 
 def list_populated_models():
@@ -52,6 +53,8 @@ def test_deletion_leaves_no_row_or_file(api_client, user, media_root):
     SessionFactory(user=user)
     Entitlement.objects.create(user=user)
     assert upload_photo(api_client).status_code == 201
+    send_changes(api_client, [*build_parents(), *map(build_creation, ROW_TYPES)])
+    assert {"ServiceRecord", "StoredPhoto"} <= set(list_populated_models())
 
     response = api_client.delete("/account", {"code": receive_code(user.email)})
 
