@@ -66,7 +66,7 @@ module.exports = defineConfig(
     files: ['**/*.{ts,tsx}'],
     languageOptions: {
       parser: typescriptEslint.parser,
-      parserOptions: { project: 'dev/tsconfig.json', tsconfigRootDir: __dirname },
+      parserOptions: { project: 'tsconfig.eslint.json', tsconfigRootDir: __dirname },
     },
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
