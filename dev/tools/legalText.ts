@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { mapValues, pick } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
 import { legal } from '@/i18n/locales/en/legal';
 
@@ -13,7 +13,8 @@ export const LEGAL_TEXT_PATH = path.join(
 
 /** The app's English privacy, terms and support text, in the form that the server's pages read. */
 export function serializeLegalText(): string {
-  const documents = mapValues(pick(legal, ['privacy', 'terms', 'support']), (document) => ({
+  const { privacy, terms, support } = legal;
+  const documents = mapValues({ privacy, terms, support }, (document) => ({
     title: document.title,
     summary: document.summary,
     sections: Object.values(document.sections),
