@@ -4,17 +4,15 @@ import { strToU8, zipSync } from 'fflate';
 import {
   AMBIGUOUS_SHEET_CSV,
   FUELIO_CSV,
+  generateSheet,
   LUBELOGGER_CSV,
   SHEET_CSV,
 } from '../../dev/testing/importFixtures';
+import { pressButton } from '../support/controls';
 import { pickImportFile } from '../support/importFile';
 import { defineScene } from '../support/scene';
 
 const path = '/import';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function previewFuelioFile(page: Page): Promise<void> {
   await pickImportFile(page, 'vehicle-1-sync.csv', FUELIO_CSV);
@@ -106,6 +104,21 @@ defineScene('import-skipped-rows', {
   async prepare({ page }) {
     await previewFuelioFile(page);
     await pressButton(page, /^Cost type not selected/);
+  },
+});
+
+defineScene('import-progress', {
+  path,
+  async prepare({ page }) {
+    await pickImportFile(page, 'fleet.csv', generateSheet(100));
+    await pressButton(page, 'Continue');
+    await expect(page.getByRole('button', { name: 'Import 100 records' })).toBeEnabled();
+    // A read that never ends keeps the import's transaction waiting.
+    await page.evaluate(
+      () => void devControls.getAccount().database.read(() => new Promise(() => {})),
+    );
+    await pressButton(page, 'Import 100 records');
+    await expect(page.getByRole('progressbar')).toBeVisible();
   },
 });
 

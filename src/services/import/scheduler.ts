@@ -14,9 +14,11 @@ export function createScheduler(signal?: AbortSignal): Scheduler {
   let sliceStartTime = performance.now();
 
   async function yieldIfDue(): Promise<void> {
-    if (performance.now() - sliceStartTime < TIME_SLICE_MS) return;
-    await delay(0, { signal });
-    sliceStartTime = performance.now();
+    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
+      await delay(0);
+      sliceStartTime = performance.now();
+    }
+    if (signal?.aborted) throw new Error('The work was aborted through its signal.');
   }
 
   return {

@@ -17,19 +17,6 @@ import { createScheduler } from './scheduler';
 
 const ROWS_PER_WRITE = 500;
 
-const RECORD_FIELDS = [
-  'date',
-  'odometer',
-  'category',
-  'parts',
-  'laborMinor',
-  'totalMinor',
-  'isTotalOverridden',
-  'isPaidByPreviousOwner',
-  'vendor',
-  'notes',
-] as const satisfies (keyof ServiceRecord)[];
-
 const PURCHASE_FIELDS = ['purchaseDate', 'purchaseOdometer'] as const;
 
 export interface WriteOptions {
@@ -64,11 +51,20 @@ async function writeEntries(
   await addBatchRows(transaction, batchId, 'healthItem', createdItemIds);
 
   for (const drafts of chunk(plan.records, ROWS_PER_WRITE)) {
-    const records = drafts.map((draft) => ({
-      ...pick(draft, RECORD_FIELDS),
+    const records = drafts.map((draft): ServiceRecord => ({
       id: deriveRowId(vehicleId, draft.identity),
       vehicleId,
       itemKeys: getItemKeys(draft),
+      date: draft.date,
+      odometer: draft.odometer,
+      category: draft.category,
+      parts: draft.parts,
+      laborMinor: draft.laborMinor,
+      totalMinor: draft.totalMinor,
+      isTotalOverridden: draft.isTotalOverridden,
+      isPaidByPreviousOwner: draft.isPaidByPreviousOwner,
+      vendor: draft.vendor,
+      notes: draft.notes,
     }));
     await saveRecords(transaction, records);
     await addBatchRows(

@@ -72,7 +72,7 @@ export async function extractEntries(
       } else if (checksWidth ? hasMisplacedCells(row, table) : row.hasJoinedCells) {
         skippedRows.push({ rowNumber, reason: 'misplacedCells', text: cells.join(', ') });
       } else {
-        entries.push({ ...entry, rowNumber, unit: entry.unit ?? unitFromUnitsRow });
+        entries.push(Object.assign(entry, { rowNumber, unit: entry.unit ?? unitFromUnitsRow }));
       }
     });
   }

@@ -7,8 +7,11 @@ import type { Identified, ReadingDraft, RecordDraft } from './planTypes';
 
 const VEHICLE_NAMESPACE = 'b0d1c0a4-5f0e-4c1b-9a57-3e8f6d2a7c41';
 
-/** Numbers equal contents by their occurrence, so that identical rows of one file stay distinct. */
-function identifyDrafts<Draft>(
+/**
+ * Adds `identity` to each draft, in place. Equal contents are numbered by their occurrence, so that
+ * identical rows of one file stay distinct.
+ */
+function identifyDrafts<Draft extends object>(
   drafts: Draft[],
   getContent: (draft: Draft) => string,
 ): Identified<Draft>[] {
@@ -17,7 +20,7 @@ function identifyDrafts<Draft>(
     const content = getContent(draft);
     const occurrenceIndex = occurrenceCounts.get(content) ?? 0;
     occurrenceCounts.set(content, occurrenceIndex + 1);
-    return { ...draft, identity: `${occurrenceIndex}|${content}` };
+    return Object.assign(draft, { identity: `${occurrenceIndex}|${content}` });
   });
 }
 

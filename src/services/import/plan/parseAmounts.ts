@@ -45,7 +45,7 @@ export function parseAmounts(
   if (parts === null) return { ok: false, error: 'partsInvalid' };
 
   const laborMinor = labor.amountMinor ?? 0;
-  const calculatedMinor = calculateRecordTotal(parts, laborMinor);
+  const calculatedMinor = parts.length === 0 ? laborMinor : calculateRecordTotal(parts, laborMinor);
   const totalMinor = total.amountMinor ?? calculatedMinor;
   const signText = total.currencyText || labor.currencyText || partsCost.currencyText;
   return {

@@ -38,7 +38,7 @@ interface ParseOptions {
   getVehicleKey(entry: NumberedEntry): string;
 }
 
-type Position = Omit<PurchaseDraft, 'date'> & { date: CalendarDate };
+type Position = Omit<PurchaseDraft, 'date'>;
 
 /** Converts the text of each entry to a draft, or to the reason that its row is skipped. */
 export async function parseEntries(
@@ -60,22 +60,31 @@ export async function parseEntries(
     return findCachedCategory(categoryName) ?? findCachedCategory(description) ?? fallback;
   }
 
-  function addRecord(entry: NumberedEntry, position: Position): void {
+  function addRecord(entry: NumberedEntry, position: Position, date: CalendarDate): void {
     const amounts = parseAmounts(entry, conventions.decimalMark);
     if (!amounts.ok) {
       const amountText = [entry.total, entry.partsCost, entry.labor].filter(Boolean).join(', ');
       return skipEntry(entry, amounts.error, amounts.error === 'partsInvalid' ? '' : amountText);
     }
-    const { currencyText, ...recordAmounts } = amounts.value;
+    const { parts, laborMinor, totalMinor, isTotalOverridden, currencyText } = amounts.value;
+    const { rowNumber, vehicleKey, odometer, unit } = position;
     const { details, partNames = '', notes = '' } = entry;
     const description = entry.description || (entry.categoryName ?? '');
     // Notes often mention work that is still to do, so they are read only when nothing else is.
     const workText =
       entry.description || partNames ? `${description}\n${partNames}` : `${description}\n${notes}`;
 
+    // Spreading into this literal doubles the time and memory of a large file.
     parsed.records.push({
-      ...position,
-      ...recordAmounts,
+      rowNumber,
+      vehicleKey,
+      date,
+      odometer,
+      unit,
+      parts,
+      laborMinor,
+      totalMinor,
+      isTotalOverridden,
       description,
       notes: [description, partNames, notes].filter(Boolean).join('\n'),
       vendor: entry.vendor || null,
@@ -88,9 +97,7 @@ export async function parseEntries(
       currency: currencyText
         ? (resolveCurrency(currencyText, context.currency) ?? currencyText)
         : null,
-      visitKey: entry.isLineItem
-        ? `${position.vehicleKey} ${entry.date} ${position.odometer}`
-        : null,
+      visitKey: entry.isLineItem ? `${vehicleKey} ${entry.date} ${odometer}` : null,
     });
   }
 
@@ -106,7 +113,7 @@ export async function parseEntries(
     const odometer = layout.hasConfirmedOdometers ? odometerCell.value : odometerCell.value || null;
     const date = conventions.getDate(entry.date);
     const isFuture = date !== null && date > context.currentDate;
-    const undated = {
+    const position = {
       rowNumber: entry.rowNumber,
       vehicleKey: getVehicleKey(entry),
       odometer,
@@ -114,18 +121,18 @@ export async function parseEntries(
     };
 
     if (entry.kind === 'purchase' || entry.kind === 'vehicle') {
-      parsed.purchases.push({ ...undated, date: isFuture ? null : date });
+      parsed.purchases.push({ ...position, date: isFuture ? null : date });
       if (entry.kind === 'purchase') skipEntry(entry, 'purchase', entry.total);
     } else if (date === null) {
       skipEntry(entry, entry.date === '' ? 'dateMissing' : 'dateInvalid', entry.date);
     } else if (isFuture) {
       skipEntry(entry, 'dateInFuture', entry.date);
     } else if (entry.kind === 'cost') {
-      addRecord(entry, { ...undated, date });
+      addRecord(entry, position, date);
     } else if (odometer === null) {
       skipEntry(entry, 'odometerMissing');
     } else {
-      parsed.readings.push({ ...undated, date, odometer, isFuel: entry.kind === 'fuel' });
+      parsed.readings.push({ ...position, date, odometer, isFuel: entry.kind === 'fuel' });
     }
   }
 
