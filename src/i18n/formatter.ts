@@ -13,8 +13,6 @@ export interface FormatterOptions {
 export interface Formatter extends MoneyFormatter, DateFormatter {
   /** `68,450`. Also the spelling for an integer field, which `parseInteger` accepts. */
   formatInteger(value: number): string;
-  /** `1.5`, with at most one decimal. */
-  formatDecimal(value: number): string;
   /** `68%` for 0.68. */
   formatPercent(fraction: number): string;
   /** `68,450 mi`, joined by a no-break space. */
@@ -24,14 +22,12 @@ export interface Formatter extends MoneyFormatter, DateFormatter {
 /** Constructing Intl objects is slow on Hermes: create one formatter and reuse it. */
 export function createFormatter({ locale, currency }: FormatterOptions): Formatter {
   const integerFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
-  const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
 
   return {
     ...createMoneyFormatter(locale, currency),
     ...createDateFormatter(locale),
     formatInteger: (value) => integerFormat.format(value),
-    formatDecimal: (value) => decimalFormat.format(value),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatDistance: (value, unit) => `${integerFormat.format(value)}\u00a0${unit}`,
   };

@@ -9,8 +9,6 @@ export interface MoneyFormatter {
   currencySymbol: string;
   /** `$1,662.13`, or `¥4,500` in a currency without minor units. */
   formatMoney(amountMinor: number): string;
-  /** `$1,662` */
-  formatRoundedMoney(amountMinor: number): string;
   /** `$600`, `$1.5k` or `$25M`, for chart axes. */
   formatCompactMoney(amountMinor: number): string;
   /** A cost per distance: `$0.20`, `$0.004` where two decimals would show zero, `—` for null. */
@@ -79,7 +77,6 @@ export function createMoneyFormatter(locale: string, currency: string): MoneyFor
     currencySymbol: normalizeNumberText(getCurrencyFormat(0).format(0)).replace('0', '').trim(),
     formatMoney: (amountMinor) =>
       formatMajorUnits(convertToMajorUnits(amountMinor), hasMinorUnits ? AMOUNT_DECIMAL_COUNT : 0),
-    formatRoundedMoney: (amountMinor) => formatMajorUnits(convertToMajorUnits(amountMinor), 0),
     formatCompactMoney,
     formatRate,
     formatAmountInput,

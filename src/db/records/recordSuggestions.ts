@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 
 import type { PartLine } from '@/domain/model';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -33,10 +33,12 @@ export async function listRecordSuggestions(
     rows.push(...scopeRows);
   }
 
+  // Most names repeat, and normalizing them costs more than the two queries.
+  const normalizeName = memoize(normalizeSearchText);
   const vendors = rows.flatMap((row) => row.vendor ?? []);
   const parts = rows.flatMap((row) => row.parts);
   return {
-    vendors: uniqBy(vendors, normalizeSearchText),
-    parts: uniqBy(parts, (part) => normalizeSearchText(part.name)),
+    vendors: uniqBy(vendors, (vendor) => normalizeName(vendor)),
+    parts: uniqBy(parts, (part) => normalizeName(part.name)),
   };
 }

@@ -1,11 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import {
-  findFirstRecordDate,
-  findRecord,
-  listRecentRecords,
-  type RecordView,
-} from '@/db/records/recordQueries';
+import { findFirstRecordDate, findRecord, type RecordView } from '@/db/records/recordQueries';
 import { deleteRecords } from '@/db/records/recordWrites';
 import type { CalendarDate } from '@/domain/model';
 
@@ -17,13 +12,6 @@ export function useRecord(recordId: string): UseQueryResult<RecordView | null> {
   return useDatabaseQuery({
     key: ['record', recordId],
     read: (executor) => findRecord(executor, recordId),
-  });
-}
-
-export function useRecentRecords(vehicleId: string, limit: number): UseQueryResult<RecordView[]> {
-  return useDatabaseQuery({
-    key: ['recentRecords', vehicleId, limit],
-    read: (executor) => listRecentRecords(executor, vehicleId, limit),
   });
 }
 
