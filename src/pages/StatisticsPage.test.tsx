@@ -80,11 +80,11 @@ it('opens a category in History, for the same period', async () => {
   expect(getSearchParams()).toMatchObject({ category: 'repair', startDate: '2026-02-01' });
 });
 
-it('switches to all vehicles from the title', async () => {
+it('switches to all vehicles from the header', async () => {
   await openStatistics();
   await findChart();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Statistics' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Choose a vehicle' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'All vehicles' }));
 
   expect(await screen.findByRole('button', { name: /^January 2027/ })).toHaveTextContent(/1,600/);

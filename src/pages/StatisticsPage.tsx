@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatisticsContent } from '@/components/statistics/StatisticsContent';
-import { OptionSheet, QueryBoundary, Screen } from '@/components/ui';
+import { IconButton, OptionSheet, QueryBoundary, Screen } from '@/components/ui';
 import type { Vehicle } from '@/domain/model';
 import { LAST_12_MONTHS } from '@/domain/period';
 import { useStatistics } from '@/hooks/analytics/useAnalyticsQueries';
@@ -40,8 +40,15 @@ function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
     <Screen
       title={t('statistics.title')}
       subtitle={vehicle?.name ?? t('history.allVehicles')}
-      onTitlePress={vehicles.length > 1 ? () => setIsSheetVisible(true) : undefined}
-      titleHint={t('statistics.chooseVehicle')}
+      actions={
+        vehicles.length > 1 && (
+          <IconButton
+            icon="car-outline"
+            label={t('statistics.chooseVehicle')}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )
+      }
     >
       <QueryBoundary query={query}>
         {(statistics) => (

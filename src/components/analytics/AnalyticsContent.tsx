@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AMOUNT_TICK_STEP } from '@/components/chart/geometry';
 import { LineChartCard } from '@/components/chart/LineChartCard';
+import { NoSpendState } from '@/components/statistics/NoSpendState';
 import { SpendChart } from '@/components/statistics/SpendChart';
-import { Button, Card, Notice, Section, Text } from '@/components/ui';
+import { Button, Card, Section, Text } from '@/components/ui';
 import type { Analytics } from '@/db/analytics/analytics';
 import { MIN_WINDOW_MONTH_COUNT } from '@/domain/costTrend';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -20,18 +21,12 @@ export function AnalyticsContent({ analytics }: { analytics: Analytics }): React
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatMoney, formatRate } = useFormatter();
 
+  if (spendSeries.buckets.every((bucket) => bucket.recordCount === 0)) {
+    return <NoSpendState vehicleId={vehicleId} />;
+  }
+
   return (
     <>
-      {cumulativeSpend.length === 0 && (
-        <Notice
-          title={t('statistics.empty.title')}
-          message={t('analytics.empty')}
-          action={{
-            label: t('record.add'),
-            onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
-          }}
-        />
-      )}
       {outlook && <RepairWorthCard repairWorth={outlook.repairWorth} vehicle={vehicle} />}
       <LineChartCard
         isStepped

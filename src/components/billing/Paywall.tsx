@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, FormScreen, Text } from '@/components/ui';
+import { Button, FormScreen, Text, useIsTextLarge } from '@/components/ui';
 import { useBillingActions } from '@/hooks/billing/useBillingActions';
 import { useOffer } from '@/hooks/billing/useOffer';
 import { spacing } from '@/theme';
@@ -11,20 +11,23 @@ import { spacing } from '@/theme';
 import { BillingNotice } from './BillingNotice';
 import { ProBenefits } from './ProBenefits';
 
-/** With larger text a pinned footer could cover the screen, so the buttons scroll with the rest. */
-const MAX_PINNED_FONT_SCALE = 1.3;
-
 export function Paywall(): ReactElement {
   const { t } = useTranslation();
   const { offer, isLoading, problem: offerProblem, reload } = useOffer();
   const { runAction, pendingAction, problem: actionProblem } = useBillingActions();
   const problem = actionProblem ?? offerProblem;
   const isBusy = pendingAction !== null;
-  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
+  // With large text a pinned footer could cover the screen, so it scrolls with the rest.
+  const isFooterPinned = !useIsTextLarge();
 
   const footer = (
     <>
       {problem && <BillingNotice problem={problem} />}
+      {offer && (
+        <Text variant="caption" tone="subtle" align="center">
+          {t(`paywall.renewal.${offer.renewalPeriod}`, { price: offer.formattedPrice })}
+        </Text>
+      )}
       {isLoading && <Button label={t('paywall.loadingOffer')} isLoading />}
       {offerProblem === 'unreachable' && <Button label={t('common.retry')} onPress={reload} />}
       {offer && (
@@ -60,24 +63,17 @@ export function Paywall(): ReactElement {
       </View>
       <ProBenefits />
       {!isFooterPinned && footer}
-      <View>
-        {offer && (
-          <Text variant="caption" tone="subtle" align="center">
-            {t(`paywall.renewal.${offer.renewalPeriod}`, { price: offer.formattedPrice })}
-          </Text>
-        )}
-        <View style={styles.links}>
-          {(['terms', 'privacy'] as const).map((page) => (
-            <Button
-              key={page}
-              role="link"
-              variant="text"
-              size="small"
-              label={t(`paywall.${page}`)}
-              onPress={() => router.push(`/${page}`)}
-            />
-          ))}
-        </View>
+      <View style={styles.links}>
+        {(['terms', 'privacy'] as const).map((page) => (
+          <Button
+            key={page}
+            role="link"
+            variant="text"
+            size="small"
+            label={t(`paywall.${page}`)}
+            onPress={() => router.push(`/${page}`)}
+          />
+        ))}
       </View>
     </FormScreen>
   );

@@ -32,14 +32,15 @@ export function ComparisonLeaders(props: ComparisonLeadersProps): ReactElement |
     const { vehicle, figures, health } = leader.entry;
     const { name } = vehicle;
     const label = t(`analytics.compare.leader.${figure === 'costPerDistance' ? unit : figure}`);
+    const names =
+      tied.length === 0 ? name : t('analytics.compare.tied', { name, total: tied.length });
     const knownCount = figure === 'score' && tied.length === 0 && describeKnownCount(health);
     return (
       <ListRow
         key={figure}
         icon={FIGURE_ICONS[figure]}
-        title={tied.length === 0 ? name : t('analytics.compare.tied', { name, total: tied.length })}
-        titleLineCount={2}
-        subtitle={knownCount ? `${label} · ${knownCount}` : label}
+        title={label}
+        subtitle={knownCount ? `${names} · ${knownCount}` : names}
         value={formatValue(figure, figures[figure])}
       />
     );

@@ -38,7 +38,13 @@ export function SortHeader({ order, unit, onChange }: SortHeaderProps): ReactEle
             onPress={() => onChange({ figure, isBestFirst: !isActive || !order.isBestFirst })}
             style={[columnStyles[figure], styles.button]}
           >
-            <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone={tone}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {label}
             </Text>
             <Icon name={isActive ? directionIcon : 'swap-vertical'} size={14} tone={tone} />

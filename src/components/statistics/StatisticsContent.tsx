@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
 import { openHistory } from './historyNavigation';
+import { NoSpendState } from './NoSpendState';
 import { ShareRow } from './ShareRow';
 import { SpendChart } from './SpendChart';
 import { TruncatedList } from './TruncatedList';
@@ -40,20 +40,7 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useFormatter();
 
-  if (!statistics.hasRecordsInAnyPeriod) {
-    return (
-      <EmptyState
-        icon="bar-chart-outline"
-        title={t('statistics.empty.title')}
-        message={t('statistics.empty.message')}
-        action={{
-          label: t('record.add'),
-          icon: 'add',
-          onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
-        }}
-      />
-    );
-  }
+  if (!statistics.hasRecordsInAnyPeriod) return <NoSpendState vehicleId={vehicleId} />;
 
   const garageSpendMinor = sumSpend(vehicles).spendMinor;
   return (

@@ -94,6 +94,7 @@ describe('repair worth', () => {
   it('ends the cost trend on the rate that the verdict uses', async () => {
     const recentRecord = { date: '2026-06-01', totalMinor: 1500_00 };
     const { costTrend } = await analyzeLog([...EARLIER_RECORDS, recentRecord]);
+    expect(costTrend[0]).toMatchObject({ endDate: '2026-01-11', spendMinor: 400_00 });
     expect(costTrend.at(-1)).toMatchObject({ distance: 10_000, rateMinor: 15 });
   });
 

@@ -45,6 +45,7 @@ import {
   findFirstPaidDate,
   findLargestBill,
   listSpendByDate,
+  listSpendInRanges,
   readSpendTotal,
 } from './spendQueries';
 
@@ -81,12 +82,12 @@ async function measureRanges(
   ranges: ClosedDateRange[],
 ): Promise<MeasuredRange[]> {
   const [driven] = await listDistancesDriven(executor, ranges, vehicleId);
-  const measuredRanges: MeasuredRange[] = [];
-  for (const [index, range] of ranges.entries()) {
-    const { spendMinor } = await readSpendTotal(executor, { vehicleId, range });
-    measuredRanges.push({ ...range, spendMinor, distance: driven?.distances[index] ?? 0 });
-  }
-  return measuredRanges;
+  const amountsMinor = await listSpendInRanges(executor, vehicleId, ranges);
+  return ranges.map((range, index) => ({
+    ...range,
+    spendMinor: amountsMinor[index] ?? 0,
+    distance: driven?.distances[index] ?? 0,
+  }));
 }
 
 async function readBilledDistance(

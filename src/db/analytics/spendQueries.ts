@@ -6,6 +6,7 @@ import type { Bill } from '@/domain/repairWorth';
 import {
   REPAIR_CATEGORIES,
   sumSpend,
+  type ClosedDateRange,
   type DatedSpend,
   type SpendTotal,
 } from '@/domain/spendSeries';
@@ -145,4 +146,23 @@ export async function findFirstPaidDate(
     .orderBy(date)
     .limit(1);
   return row?.date ?? null;
+}
+
+/** Lists the spend in each of `ranges`, which may overlap, in their order. */
+export async function listSpendInRanges(
+  executor: Executor,
+  vehicleId: string,
+  ranges: ClosedDateRange[],
+): Promise<number[]> {
+  const isInRange = sql`${date} between date_range.value ->> 'startDate' and date_range.value ->> 'endDate'`;
+  const rangeSpend = executor
+    .select({ spendMinor: spendColumns.spendMinor })
+    .from(vehicles)
+    .crossJoin(serviceRecords)
+    .where(and(matchOwnRecords({ vehicleId }), isInRange));
+  const rows = await executor
+    .select({ spendMinor: sql<number>`${rangeSpend}` })
+    .from(sql`json_each(${JSON.stringify(ranges)}) as date_range`)
+    .orderBy(sql`date_range.key`);
+  return rows.map((row) => row.spendMinor);
 }

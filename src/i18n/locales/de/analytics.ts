@@ -2,7 +2,6 @@ import type { Translation } from '../translation';
 
 export const analytics: Translation<'analytics'> = {
   title: 'Analyse',
-  empty: 'Die Diagramme füllen sich, wenn du Wartungen und Reparaturen mit Kosten einträgst.',
   perUnit: { mi: 'pro Meile', km: 'pro km' },
   repairWorth: {
     title: 'Lohnt sich Reparieren?',

@@ -5,7 +5,8 @@ export const paywall: Translation<'paywall'> = {
   badge: 'PRO',
   subscription: 'Abo',
   headline: { start: 'Finde heraus, ob sich ', accent: 'Reparieren noch lohnt' },
-  freeFeatures: 'Serviceheft, Erinnerungen, Backup und Export bleiben kostenlos.',
+  freeFeatures:
+    'Serviceheft, Erinnerungen, Backup und Export bleiben kostenlos. Endet PRO, behältst du alle Daten.',
   benefits: {
     repairWorth: { title: 'Behalten oder ersetzen', description: 'Ein Urteil mit Rechenweg' },
     trends: { title: 'Kostentrends', description: 'Deine Ausgaben über die Jahre' },
@@ -16,9 +17,8 @@ export const paywall: Translation<'paywall'> = {
   loadingOffer: 'Preis wird geladen',
   purchase: { month: 'PRO für {{price}} im Monat', year: 'PRO für {{price}} im Jahr' },
   renewal: {
-    month:
-      'Verlängert sich monatlich für {{price}}, bis du in deinem App-Store kündigst. Endet PRO, bleiben alle deine Daten erhalten.',
-    year: 'Verlängert sich jährlich für {{price}}, bis du in deinem App-Store kündigst. Endet PRO, bleiben alle deine Daten erhalten.',
+    month: 'Verlängert sich monatlich für {{price}}, bis du in deinem App-Store kündigst.',
+    year: 'Verlängert sich jährlich für {{price}}, bis du in deinem App-Store kündigst.',
   },
   restore: 'Kauf wiederherstellen',
   restoring: 'Dein Kauf wird gesucht …',

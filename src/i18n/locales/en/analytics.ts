@@ -1,6 +1,5 @@
 export const analytics = {
   title: 'Analytics',
-  empty: 'These charts fill in as you log services and repairs with their cost.',
   perUnit: { mi: 'a mile', km: 'a km' },
   repairWorth: {
     title: 'Is it worth repairing?',

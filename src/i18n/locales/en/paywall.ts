@@ -3,7 +3,8 @@ export const paywall = {
   badge: 'PRO',
   subscription: 'Subscription',
   headline: { start: 'Know whether your car is ', accent: 'still worth repairing' },
-  freeFeatures: 'Your log, reminders, backup and export stay free.',
+  freeFeatures:
+    'Your log, reminders, backup and export stay free. If PRO ends, you keep all your data.',
   benefits: {
     repairWorth: { title: 'Keep it or replace it', description: 'A verdict that shows its math' },
     trends: { title: 'Cost trends', description: 'Your spend over the years' },
@@ -14,9 +15,8 @@ export const paywall = {
   loadingOffer: 'Getting the price',
   purchase: { month: 'Get PRO for {{price}} a month', year: 'Get PRO for {{price}} a year' },
   renewal: {
-    month:
-      'Renews every month at {{price}} until you cancel in your app store. When PRO ends, you keep all your data.',
-    year: 'Renews every year at {{price}} until you cancel in your app store. When PRO ends, you keep all your data.',
+    month: 'Renews every month at {{price}} until you cancel in your app store.',
+    year: 'Renews every year at {{price}} until you cancel in your app store.',
   },
   restore: 'Restore purchase',
   restoring: 'Looking for your purchase…',
