@@ -1,6 +1,7 @@
 import type { AppServices } from '@/services/appServices';
 
 import { browserFilePicker } from '../fakes/browserFilePicker';
+import { browserPhotoFiles, browserPhotoPicker } from '../fakes/browserPhotos';
 import { createFakeTokenStore } from '../fakes/memoryStores';
 
 /** Replaces the services that a browser lacks. */
@@ -9,6 +10,8 @@ export function createPreviewServices(services: AppServices): AppServices {
     ...services,
     deviceName: 'Browser preview',
     filePicker: browserFilePicker,
+    photoFiles: browserPhotoFiles,
+    photoPicker: browserPhotoPicker,
     tokenStore: createFakeTokenStore(services.keyValueStore),
   };
 }

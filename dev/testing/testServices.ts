@@ -8,7 +8,9 @@ import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
 import { createFakeFilePicker, type FakeFilePicker } from '../fakes/fakeFilePicker';
 import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
+import { createFakePhotoPicker, type FakePhotoPicker } from '../fakes/fakePhotoPicker';
 import { FakeWebSocket } from '../fakes/fakeWebSocket';
+import { createMemoryPhotoFiles, type MemoryPhotoFiles } from '../fakes/memoryPhotoFiles';
 import { createFakeTokenStore, createMemoryKeyValueStore } from '../fakes/memoryStores';
 import { createMemorySqliteFiles, type MemorySqliteFiles } from '../fakes/nodeSqlite';
 import { createInProcessApiConfig } from '../standIn/inProcessApiConfig';
@@ -38,6 +40,8 @@ export interface TestServices extends AppServices {
   filePicker: FakeFilePicker;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
+  photoFiles: MemoryPhotoFiles;
+  photoPicker: FakePhotoPicker;
   /** Pass another phone's `server` as an override to share it. */
   server: StandIn;
   sqliteFiles: MemorySqliteFiles;
@@ -59,6 +63,8 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createFakeLifecycle(),
     network,
+    photoFiles: createMemoryPhotoFiles(),
+    photoPicker: createFakePhotoPicker(),
     region: US_REGION,
     server,
     sqliteFiles: createMemorySqliteFiles(),

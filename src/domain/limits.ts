@@ -15,3 +15,4 @@ export const MAX_PART_NAME_LENGTH = 120;
 export const MAX_PART_QUANTITY = 9999;
 export const MAX_PART_COUNT = 100;
 export const MAX_PHOTO_COUNT = 10;
+export const MAX_PHOTO_PIXELS_PER_SIDE = 2560;

@@ -8,6 +8,8 @@ import type { FilePicker } from './import/filePicker';
 import type { Lifecycle } from './lifecycle/lifecycle';
 import type { Region } from './locale/region';
 import type { Network } from './network/network';
+import type { PhotoFiles } from './photos/photoFiles';
+import type { PhotoPicker } from './photos/photoPicker';
 import type { KeyValueStore } from './storage/keyValueStore';
 import type { WebSocketClass } from './sync/syncSocket';
 
@@ -25,6 +27,8 @@ export interface AppServices {
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
   network: Network;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
   region: Region;
   sqliteFiles: SqliteFiles;
   tokenStore: TokenStore;

@@ -12,6 +12,8 @@ import { deviceFilePicker } from './import/deviceFilePicker';
 import { deviceLifecycle } from './lifecycle/deviceLifecycle';
 import { getDeviceRegion } from './locale/deviceRegion';
 import { deviceNetwork } from './network/deviceNetwork';
+import { devicePhotoFiles } from './photos/devicePhotoFiles';
+import { devicePhotoPicker } from './photos/devicePhotoPicker';
 import { deviceWebSocketClass } from './sync/deviceWebSocket';
 
 export function createDeviceServices(
@@ -31,6 +33,8 @@ export function createDeviceServices(
     keyValueStore: AsyncStorage,
     lifecycle: deviceLifecycle,
     network: deviceNetwork,
+    photoFiles: devicePhotoFiles,
+    photoPicker: devicePhotoPicker,
     region: getDeviceRegion(),
     sqliteFiles: deviceSqliteFiles,
     tokenStore: deviceTokenStore,

@@ -1,6 +1,7 @@
 import { and, eq, gt, max, min, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database';
+import { requeueUploadedPhotos } from '../photos/uploadStates';
 import { outbox, rejections, type SyncedRowType } from '../schema';
 import { hasNoOutboxEntry, requeueRows } from './outboxQueue';
 import { getAggregate, ROW_TYPES_PARENTS_FIRST } from './rowTypes';
@@ -18,6 +19,7 @@ export async function resetToEpoch(transaction: Transaction, epoch: string): Pro
     await moveEntriesToEnd(transaction, type);
     await requeueSettledRows(transaction, type);
   }
+  await requeueUploadedPhotos(transaction);
   await updateSyncState(transaction, { epoch, cursor: 0 });
   transaction.markChanged('sync');
 }

@@ -6,6 +6,7 @@ import { createAuthenticatedClient } from '../api/apiClient';
 import type { AppServices } from '../appServices';
 import { createAccessTokenSource } from '../auth/accessTokenSource';
 import { type EntitlementService, startEntitlementService } from '../billing/entitlementService';
+import { type AccountPhotos, startAccountPhotos } from '../photos/accountPhotos';
 import { type AccountSync, startAccountSync } from '../sync/accountSync';
 import type { AccountScope } from './accountScope';
 import { loadCurrencyStore } from './currencyStore';
@@ -15,6 +16,7 @@ import { createQueryClient, refreshQueriesOnWrite } from './queryClient';
 export interface Account extends AccountScope {
   queryClient: QueryClient;
   entitlements: EntitlementService;
+  photos: AccountPhotos;
   sync: AccountSync;
   close(): Promise<void>;
 }
@@ -31,12 +33,14 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const scope = await openAccountScope(options, abortController.signal);
   const queryClient = createQueryClient();
   refreshQueriesOnWrite(queryClient, scope.database);
+  const sync = await startAccountSync(scope);
 
   return {
     ...scope,
     queryClient,
     entitlements: startEntitlementService(scope, scope.services.createBilling(scope.api)),
-    sync: await startAccountSync(scope),
+    photos: startAccountPhotos(scope, sync),
+    sync,
     async close() {
       abortController.abort();
       queryClient.clear();
@@ -47,6 +51,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
 /** Deletes the files of an account that is not open. */
 export async function eraseAccountData(services: AppServices, storageId: string): Promise<void> {
+  await services.photoFiles.getDirectory(storageId).deleteDirectory();
   await services.sqliteFiles.delete(getDatabaseFileName(storageId));
 }
 

@@ -1,10 +1,10 @@
-import { Mutex } from 'async-mutex';
 import { pick } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ChangeTopic, Database } from '@/db/database';
 import { readSyncState, updateSyncState } from '@/db/sync/syncState';
 
+import { coalesceRuns } from '../account/coalesceRuns';
 import {
   completeExchange,
   DEFAULT_LIMITS,
@@ -53,8 +53,6 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     failure: null,
     pullProgress: null,
   }));
-  const runMutex = new Mutex();
-  let queuedRun: Promise<void> | null = null;
   /** The topics of pages in the middle of a long pull, so that screens refresh once at its end. */
   const deferredTopics = new Set<ChangeTopic>();
 
@@ -106,13 +104,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   return {
     status,
 
-    runSync() {
-      queuedRun ??= runMutex.runExclusive(() => {
-        queuedRun = null;
-        return runUntilComplete();
-      });
-      return queuedRun;
-    },
+    runSync: coalesceRuns(runUntilComplete),
 
     async setPaused(nextIsPaused) {
       await database.write((transaction) =>

@@ -35,6 +35,13 @@ CREATE TABLE `outbox` (
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_by_row` ON `outbox` (`row_id`);--> statement-breakpoint
+CREATE TABLE `local_photos` (
+	`photo_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`failure` text
+);
+--> statement-breakpoint
+CREATE INDEX `local_photos_by_state` ON `local_photos` (`state`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -47,6 +54,11 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photos_by_record` ON `photos` (`record_id`);--> statement-breakpoint
+CREATE INDEX `deleted_photos` ON `photos` (`id`) WHERE deleted_at is not null;--> statement-breakpoint
+CREATE TABLE `remote_photo_deletions` (
+	`photo_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
