@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { noop } from 'es-toolkit';
+
 import type { AppServices } from '@/services/appServices';
 import type { Region } from '@/services/locale/region';
 
@@ -9,7 +11,9 @@ import { createFakeFilePicker, type FakeFilePicker } from '../fakes/fakeFilePick
 import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
 import { createFakePhotoPicker, type FakePhotoPicker } from '../fakes/fakePhotoPicker';
+import { createFakeNotifier, type FakeNotifier } from '../fakes/fakeNotifier';
 import { FakeWebSocket } from '../fakes/fakeWebSocket';
+import { createFakeWidget, type FakeWidget } from '../fakes/fakeWidget';
 import { createMemoryPhotoFiles, type MemoryPhotoFiles } from '../fakes/memoryPhotoFiles';
 import { createFakeTokenStore, createMemoryKeyValueStore } from '../fakes/memoryStores';
 import { createMemorySqliteFiles, type MemorySqliteFiles } from '../fakes/nodeSqlite';
@@ -40,11 +44,13 @@ export interface TestServices extends AppServices {
   filePicker: FakeFilePicker;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
+  notifier: FakeNotifier;
   photoFiles: MemoryPhotoFiles;
   photoPicker: FakePhotoPicker;
   /** Pass another phone's `server` as an override to share it. */
   server: StandIn;
   sqliteFiles: MemorySqliteFiles;
+  widget: FakeWidget;
 }
 
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
@@ -55,6 +61,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
   return {
     apiConfig: createInProcessApiConfig(server, network),
     appInfo: { version: '1.2.3', supportEmail: 'support@example.com' },
+    backgroundScheduler: { registerDailyTask: noop },
     billing,
     clock,
     deviceName: 'Test phone',
@@ -63,6 +70,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createFakeLifecycle(),
     network,
+    notifier: createFakeNotifier(clock),
     photoFiles: createMemoryPhotoFiles(),
     photoPicker: createFakePhotoPicker(),
     region: US_REGION,
@@ -70,6 +78,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     sqliteFiles: createMemorySqliteFiles(),
     tokenStore: createFakeTokenStore(createMemoryKeyValueStore()),
     webSocketClass: FakeWebSocket,
+    widget: createFakeWidget(),
     createBilling: () => billing,
     createUuid: randomUUID,
     ...overrides,

@@ -4,7 +4,7 @@ import type { ItemHealth } from './itemHealth';
 import type { CalendarDate, Vehicle } from './model';
 import { compareWorstFirst, listAttentionItems, type VehicleHealth } from './vehicleHealth';
 
-interface VehicleState {
+export interface VehicleState {
   vehicle: Vehicle;
   currentOdometer: number;
   health: VehicleHealth;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyGarage } from '@/components/garage/EmptyGarage';
 import { VehicleList } from '@/components/garage/VehicleList';
 import { StaleOdometerPrompt } from '@/components/health/StaleOdometerPrompt';
+import { NotificationBell } from '@/components/reminders/NotificationBell';
 import { RestoreBoundary } from '@/components/sync/RestoreBoundary';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { type Action, IconButton, QueryBoundary, Screen } from '@/components/ui';
@@ -37,11 +38,14 @@ export function GaragePage(): ReactElement {
       isScrollable={vehicles.length === 0}
       floatingAction={addRecordAction}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('garage.settings')}
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          <NotificationBell />
+          <IconButton
+            icon="settings-outline"
+            label={t('garage.settings')}
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     >
       <QueryBoundary query={query}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProSettingsSection } from '@/components/billing/ProSettingsSection';
 import { LegalLinks } from '@/components/legal/LegalLinks';
+import { ReminderSettingsSection } from '@/components/reminders/ReminderSettingsSection';
 import { AccountSummary } from '@/components/settings/AccountSummary';
 import { DataSection } from '@/components/settings/DataSection';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
@@ -17,6 +18,7 @@ export function SettingsPage(): ReactElement {
       <BackupSettingsSection />
       <ProSettingsSection />
       <PreferencesSection />
+      <ReminderSettingsSection />
       <DataSection />
       <LegalLinks pages={['support', 'privacy', 'terms', 'about']} />
     </Screen>

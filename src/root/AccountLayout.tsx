@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { useSessionState } from '@/hooks/useSessionState';
 
@@ -20,6 +21,7 @@ export function AccountLayout(): ReactElement | null {
             : stackOptions
         }
       />
+      <ReminderHost />
     </AccountProvider>
   );
 }

@@ -7,6 +7,7 @@ import { deviceSqliteFiles } from '@/db/deviceSqliteFiles';
 
 import type { AppServices } from './appServices';
 import { deviceTokenStore } from './auth/deviceTokenStore';
+import { deviceBackgroundScheduler } from './background/deviceBackgroundScheduler';
 import { deviceClock } from './clock/deviceClock';
 import { deviceFilePicker } from './import/deviceFilePicker';
 import { deviceLifecycle } from './lifecycle/deviceLifecycle';
@@ -14,7 +15,9 @@ import { getDeviceRegion } from './locale/deviceRegion';
 import { deviceNetwork } from './network/deviceNetwork';
 import { devicePhotoFiles } from './photos/devicePhotoFiles';
 import { devicePhotoPicker } from './photos/devicePhotoPicker';
+import { deviceNotifier } from './reminders/deviceNotifier';
 import { deviceWebSocketClass } from './sync/deviceWebSocket';
+import { deviceWidget } from './widget/deviceWidget';
 
 export function createDeviceServices(
   apiUrl: string,
@@ -26,6 +29,7 @@ export function createDeviceServices(
       version: Constants.expoConfig?.version ?? '',
       supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
     },
+    backgroundScheduler: deviceBackgroundScheduler,
     clock: deviceClock,
     deviceName: modelName ?? '',
     filePicker: deviceFilePicker,
@@ -33,12 +37,14 @@ export function createDeviceServices(
     keyValueStore: AsyncStorage,
     lifecycle: deviceLifecycle,
     network: deviceNetwork,
+    notifier: deviceNotifier,
     photoFiles: devicePhotoFiles,
     photoPicker: devicePhotoPicker,
     region: getDeviceRegion(),
     sqliteFiles: deviceSqliteFiles,
     tokenStore: deviceTokenStore,
     webSocketClass: deviceWebSocketClass,
+    widget: deviceWidget,
     createBilling,
     createUuid: randomUUID,
   };

@@ -1,6 +1,7 @@
 export * from './drafts';
 export * from './entitlement';
 export * from './imports';
+export * from './notifications';
 export * from './outbox';
 export * from './photos';
 export * from './preferences';

@@ -14,6 +14,8 @@ export interface Settings {
   /** The default for new vehicles, and the unit of figures across vehicles. */
   distanceUnit: DistanceUnit;
   areRemindersEnabled: boolean;
+  /** True once the user has accepted or declined the reason for the notification permission. */
+  isPermissionPromptAnswered: boolean;
   widgetVehicleId: string | null;
 }
 
@@ -26,6 +28,7 @@ export async function loadSettings(storage: KeyValueStore, region: Region): Prom
     language: 'system',
     distanceUnit: region.distanceUnit,
     areRemindersEnabled: true,
+    isPermissionPromptAnswered: false,
     widgetVehicleId: null,
   };
   const store = createStore<Settings>()(

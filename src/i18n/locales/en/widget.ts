@@ -1,1 +1,4 @@
-export const widget = {} as const;
+export const widget = {
+  noVehicle: { title: 'Add a vehicle', message: 'Its score and next service will show here.' },
+  signedOut: 'Sign in to see your vehicle’s health.',
+} as const;

@@ -25,6 +25,26 @@ CREATE TABLE `import_batches` (
 	`purchase_changes` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`item_key` text NOT NULL,
+	`kind` text NOT NULL,
+	`cycle_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	`read_at` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notifications_by_alert` ON `notifications` (`vehicle_id`,`item_key`,`kind`,`cycle_id`);--> statement-breakpoint
+CREATE TABLE `odometer_prompt` (
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `scheduled_alerts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,

@@ -1,0 +1,132 @@
+import { sortBy } from 'es-toolkit';
+
+import { addDays } from './calendarDate';
+import { type DueItem, listDueItems, type VehicleState } from './dueItems';
+import { isOwned } from './garage';
+import {
+  type AttentionStatus,
+  evaluateItem,
+  isAttentionStatus,
+  type ItemHealth,
+  listStatusChanges,
+} from './itemHealth';
+import type { CalendarDate, ItemKey, Timestamp } from './model';
+
+/** iOS keeps 64 pending notifications per app. */
+const MAX_UPCOMING_ALERT_COUNT = 60;
+const RESOLVED_NOTIFICATION_RETENTION_DAYS = 365;
+
+export interface AlertSubject {
+  vehicleId: string;
+  itemKey: ItemKey;
+}
+
+/** At most one notification exists per identity. */
+interface AlertIdentity extends AlertSubject {
+  kind: AttentionStatus;
+  /** The item's last service record id, or its initial due date before its first service. */
+  cycleId: string;
+}
+
+export interface Notification extends AlertIdentity {
+  id: string;
+  createdAt: Timestamp;
+  readAt: Timestamp | null;
+}
+
+export interface Alert extends DueItem {
+  identity: AlertIdentity;
+  key: string;
+}
+
+/** `item` is evaluated for `date`, on which its status changes. */
+export interface UpcomingAlert extends Alert {
+  date: CalendarDate;
+}
+
+export interface NotificationEntry extends DueItem {
+  notification: Notification;
+  /** True once the item was serviced, the cause corrected or the vehicle sold. */
+  isResolved: boolean;
+}
+
+export function getAlertKey({ vehicleId, itemKey, kind, cycleId }: AlertIdentity): string {
+  return `${vehicleId}/${itemKey}/${kind}/${cycleId}`;
+}
+
+function getCycleId({ lastService, initialDueDate }: ItemHealth): string {
+  return lastService?.recordId ?? initialDueDate ?? '';
+}
+
+function createAlert({ vehicle, item }: DueItem, kind: AttentionStatus): Alert {
+  const identity = { vehicleId: vehicle.id, itemKey: item.key, kind, cycleId: getCycleId(item) };
+  return { vehicle, item, identity, key: getAlertKey(identity) };
+}
+
+/** Lists the due items that have no notification for their status and cycle, worst first. */
+export function listNewAlerts(states: VehicleState[], notifications: Notification[]): Alert[] {
+  const notifiedKeys = new Set(notifications.map(getAlertKey));
+  return listDueItems(states)
+    .flatMap(({ vehicle, item }) =>
+      isAttentionStatus(item.status) ? [createAlert({ vehicle, item }, item.status)] : [],
+    )
+    .filter(({ key }) => !notifiedKeys.has(key));
+}
+
+/** Lists the nearest status changes that follow from the calendar alone, earliest first. */
+export function listUpcomingAlerts(
+  states: VehicleState[],
+  notifications: Notification[],
+): UpcomingAlert[] {
+  const notifiedKeys = new Set(notifications.map(getAlertKey));
+  const changes = states
+    .filter(isOwned)
+    .flatMap(({ vehicle, health, currentOdometer }) =>
+      health.items.flatMap((item) =>
+        listStatusChanges(item).map(({ date, status }) => ({
+          alert: createAlert({ vehicle, item }, status),
+          date,
+          currentOdometer,
+        })),
+      ),
+    )
+    .filter(({ alert }) => !notifiedKeys.has(alert.key));
+  return sortBy(changes, ['date'])
+    .slice(0, MAX_UPCOMING_ALERT_COUNT)
+    .map(({ alert, date, currentOdometer }) => ({
+      ...alert,
+      item: evaluateItem(alert.item, currentOdometer, date),
+      date,
+    }));
+}
+
+/** Keeps the order of `notifications`, and omits those whose item is deleted or not applicable. */
+export function listNotificationEntries(
+  states: VehicleState[],
+  notifications: Notification[],
+): NotificationEntry[] {
+  const statesByVehicleId = new Map(states.map((state) => [state.vehicle.id, state]));
+  return notifications.flatMap((notification) => {
+    const state = statesByVehicleId.get(notification.vehicleId);
+    const item = state?.health.items.find(({ key }) => key === notification.itemKey);
+    if (state === undefined || item === undefined) return [];
+    const isDue = item.status === 'overdue' || item.status === notification.kind;
+    const isResolved = !isOwned(state) || !isDue || getCycleId(item) !== notification.cycleId;
+    return [{ notification, vehicle: state.vehicle, item, isResolved }];
+  });
+}
+
+/** An unread notification is withdrawn once resolved. A read one stays as history for a year. */
+export function listRetainedNotifications(
+  states: VehicleState[],
+  notifications: Notification[],
+  currentDate: CalendarDate,
+): Notification[] {
+  const retentionStart = addDays(currentDate, -RESOLVED_NOTIFICATION_RETENTION_DAYS);
+  return listNotificationEntries(states, notifications)
+    .filter(
+      ({ notification: { readAt }, isResolved }) =>
+        !isResolved || (readAt !== null && readAt >= retentionStart),
+    )
+    .map(({ notification }) => notification);
+}
