@@ -26,7 +26,9 @@ test('a zipped Fuelio backup gives the right total and health, and adds nothing 
   await pressButton(page, 'Open Family Estate');
   await expect(page.getByText('$569.49').filter({ visible: true })).toBeVisible();
   await pressButton(page, 'Health');
-  await expect(page.getByText('4 of 8 items known').filter({ visible: true })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: 'Health score 100 of 100, 4 of 8 known' }),
+  ).toBeVisible();
   await expect(page.getByRole('button', { name: /^Oil/ })).toContainText('5,600 km left');
 
   await app.open('/import');

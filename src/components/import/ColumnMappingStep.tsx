@@ -26,7 +26,6 @@ import { ImportStep } from './ImportStep';
 
 const MAIN_FIELD_COUNT = 4;
 const MAX_LABEL_LENGTH = 40;
-const MAX_LISTED_COLUMN_COUNT = 100;
 
 const FIELD_ICONS: Record<ColumnField, IconName> = {
   date: 'calendar-outline',
@@ -128,10 +127,7 @@ export function ColumnMappingStep({
       <OptionSheet<number | null>
         isVisible={editedField !== null}
         title={editedField ? t(`import.columns.fields.${editedField}`) : ''}
-        options={[
-          { value: null, label: t('import.columns.none') },
-          ...usedColumns.slice(0, MAX_LISTED_COLUMN_COUNT),
-        ]}
+        options={[{ value: null, label: t('import.columns.none') }, ...usedColumns]}
         value={editedField && (mapping[editedField] ?? null)}
         onSelect={assignColumn}
         onClose={() => setEditedField(null)}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ImportError,
+  MAX_COLUMN_COUNT,
   MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
   MAX_VEHICLE_COUNT,
@@ -32,6 +33,7 @@ export function useImportPhrases(): ImportPhrases {
   const limits = {
     megabytes: formatInteger(MAX_FILE_MEGABYTES),
     rows: formatInteger(MAX_ROW_COUNT),
+    columns: formatInteger(MAX_COLUMN_COUNT),
     vehicles: formatInteger(MAX_VEHICLE_COUNT),
   };
   const getCountValues = (count: number) => ({ count, value: formatInteger(count) });

@@ -1,6 +1,7 @@
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 200_000;
+export const MAX_COLUMN_COUNT = 200;
 export const MAX_VEHICLE_COUNT = 500;
 
 /** Why a whole file is refused. A defect of one row is a `SkipReason`. */
@@ -10,6 +11,7 @@ export type ImportRefusal =
         | 'empty'
         | 'tooLarge'
         | 'tooManyRows'
+        | 'tooManyColumns'
         | 'tooManyVehicles'
         | 'workbook'
         | 'notText'

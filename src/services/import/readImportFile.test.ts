@@ -43,6 +43,16 @@ describe('encodings', () => {
     expect((await readCells(bytes)).at(-1)).toEqual(['Öl', '1']);
   });
 
+  it('decodes Windows-1251', async () => {
+    const text = 'Дата;Описание\n15.01.2026;Замена масла и фильтра в двигателе';
+    const bytes = Uint8Array.from(
+      text,
+      (letter) => letter.charCodeAt(0) - (letter >= 'А' ? 0x350 : 0),
+    );
+
+    expect((await readCells(bytes))[0]).toEqual(['Дата', 'Описание']);
+  });
+
   it('removes control characters, which the server would reject', async () => {
     expect(await readCells('a\0,b\x1b')).toEqual([['a', 'b']]);
   });
@@ -109,6 +119,8 @@ describe('refusals', () => {
     ['an .xlsx workbook', zipFiles({ 'xl/workbook.xml': '' }), 'workbook'],
     ['an .xls workbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), 'workbook'],
     ['a PDF', '%PDF-1.7', 'notText'],
+    ['a picture', Uint8Array.from({ length: 1024 }, (_, index) => index), 'notText'],
+    ['too many columns', 'a,'.repeat(201), 'tooManyColumns'],
     ['a zip file without a table', zipFiles({ 'vehicles.xml': '' }), 'noTableInZip'],
     ['a truncated zip file', tableZip.slice(0, 60), 'damagedZip'],
     [

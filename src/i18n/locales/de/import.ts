@@ -57,6 +57,7 @@ export const importText: Translation<'import'> = {
       'Die Daten sind größer als {{megabytes}} MB. Teile sie nach Fahrzeug oder Jahr auf und importiere jeden Teil.',
     tooManyRows:
       'Sie hat mehr als {{rows}} Zeilen. Teile sie nach Fahrzeug oder Jahr auf und importiere jeden Teil.',
+    tooManyColumns: 'Sie hat mehr als {{columns}} Spalten. Lösche die, die du nicht brauchst.',
     tooManyVehicles:
       'Sie nennt mehr als {{vehicles}} Fahrzeuge. Prüfe die Fahrzeugspalte oder teile die Datei auf.',
     workbook:

@@ -54,6 +54,7 @@ export const importText = {
       'The data is larger than {{megabytes}} MB. Split it by vehicle or by year, and import each part.',
     tooManyRows:
       'It has more than {{rows}} rows. Split it by vehicle or by year, and import each part.',
+    tooManyColumns: 'It has more than {{columns}} columns. Delete those that you do not need.',
     tooManyVehicles:
       'It names more than {{vehicles}} vehicles. Check the vehicle column, or split the file.',
     workbook:

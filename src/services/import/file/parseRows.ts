@@ -1,7 +1,7 @@
 import { escapeRegExp } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { ImportError, MAX_ROW_COUNT } from '../importError';
+import { ImportError, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../importError';
 import type { Scheduler } from '../scheduler';
 import type { Separator } from './separator';
 
@@ -15,6 +15,9 @@ export interface Row {
 }
 
 const ROWS_PER_BATCH = 2000;
+
+/** Bounds the work on one cell. No field accepts this much, so a cut cell still fails validation. */
+const MAX_CELL_LENGTH = 20_000;
 
 /** Titles, headers and section markers are not data, and are only told apart after parsing. */
 const MAX_NON_DATA_ROW_COUNT = 1000;
@@ -33,6 +36,14 @@ function normalizeQuoting(text: string, separator: Separator): string {
   // Each match consumes a whole quoted cell, so that spaces inside one are kept.
   const quotedCell = new RegExp(`(^|${escapeRegExp(separator)}) *("[^"]*(?:""[^"]*)*")`, 'gm');
   return escapedText.replace(quotedCell, '$1$2');
+}
+
+/** Drops the empty cells past the column limit, with which a spreadsheet may pad a row. */
+function cleanCells(rawCells: string[]): string[] {
+  if (rawCells.some((cell, index) => index >= MAX_COLUMN_COUNT && cell !== '')) {
+    throw new ImportError({ code: 'tooManyColumns' });
+  }
+  return rawCells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH));
 }
 
 /** Throws an `ImportError` as soon as the row limit is passed or a quote swallows later rows. */
@@ -61,7 +72,7 @@ export async function parseRows(
       if (isMisquoted && rawCells.some((cell) => cell.includes('\n'))) {
         throw new ImportError({ code: 'unclosedQuote', rowNumber });
       }
-      const cells = rawCells.map((cell) => cell.trim());
+      const cells = cleanCells(rawCells);
       if (cells.every((cell) => cell === '')) continue;
 
       const hasJoinedCells = isMisquoted && cells.some((cell) => cell.includes(`${separator}"`));

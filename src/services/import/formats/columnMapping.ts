@@ -27,6 +27,7 @@ export type ColumnField = (typeof COLUMN_FIELDS)[number];
 export type ColumnMapping = Partial<Record<ColumnField, number>>;
 
 const SAMPLE_ROW_COUNT = 200;
+const RUNNING_TOTAL_ROW_COUNT = 10;
 
 /** Headers after `normalizeLabel`, from the most specific pattern to the least. */
 const HEADER_PATTERNS: Record<ColumnField, RegExp[]> = {
@@ -36,12 +37,12 @@ const HEADER_PATTERNS: Record<ColumnField, RegExp[]> = {
     /^(day|when|wann|tag|timestamp)$/,
   ],
   odometer: [
-    /\b(odo|odometer|odometro|km ?stand|kilometerstand|tachostand|пробег|одометр)\b/,
+    /\b(odo|odometer|odometro|km ?stand|kilometerstand|tachostand)\b|^(пробег|одометр)/,
     /\b(mileage|milage|laufleistung|kilometrage|kilometraje)\b/,
     /^(total )?(km|kms|miles|kilometers?|kilometres)\b/,
   ],
   description: [
-    /\b(description|beschreibung|descricao|descripcion|описание)\b/,
+    /\b(description|beschreibung|descricao|descripcion)\b|^описание/,
     /^(work|job|task|services?|repairs?|maintenance)( (done|performed|completed))?$/,
     /^(\w+ )?(arbeit|arbeiten|leistung|tatigkeit|massnahme|bezeichnung|wartung|reparatur)$/,
     /^(issue|item|items|what|was|title|titel|action|activity|jenis servis|what was done)$/,
@@ -76,7 +77,7 @@ const HEADER_PATTERNS: Record<ColumnField, RegExp[]> = {
   ],
   currency: [/^(currency|wahrung|waehrung)( code)?$/],
   fuelVolume: [
-    /^(fuel )?(lit(er|re)s?|gallons?|gal|kwh|volume|spritmenge|tankmenge)( [a-z]+)?$|^fuel (l|gal|amount)$/,
+    /^(fuel )?(lit(er|re)s?|gallons?|gal|kwh|volume|spritmenge|tankmenge)( [a-z]+)?$|^(fuel|gas|petrol|diesel|benzin) (l|gal|amount)$/,
     /^(quantity|menge)$/,
   ],
 };
@@ -153,6 +154,29 @@ function isMostly(cells: string[], predicate: (cell: string) => boolean): boolea
   return cells.filter(predicate).length > cells.length / 2;
 }
 
+/** Whether each of `sums` exceeds its neighbor by the amount in its own row, in either order. */
+function isRunningTotal(sums: number[], amounts: number[]): boolean {
+  const accumulates = (step: number): boolean =>
+    sums.every((sum, index) => {
+      const previousSum = sums[index - step];
+      return previousSum === undefined || sum - previousSum === amounts[index];
+    });
+  return new Set(sums).size > 2 && (accumulates(1) || accumulates(-1));
+}
+
+/** A sheet's "Total" is often the sum of all rows so far, which must not be read as each row's. */
+function listRunningTotalColumns({ header, rows }: Table): number[] {
+  const datedRows = rows
+    .slice(0, RUNNING_TOTAL_ROW_COUNT)
+    .filter(({ cells }) => cells.some(isDateCell));
+  const columns = header.map((_, columnIndex) =>
+    datedRows.map(({ cells }) => parseAmountCell(cells[columnIndex] ?? '', null)?.amountMinor ?? 0),
+  );
+  return columns.flatMap((sums, columnIndex) =>
+    columns.some((amounts) => isRunningTotal(sums, amounts)) ? columnIndex : [],
+  );
+}
+
 /** Tests of a column's content, for the main fields when the headers are unknown or missing. */
 const CONTENT_TESTS: [ColumnField, (cell: string) => boolean][] = [
   ['date', isDateCell],
@@ -165,6 +189,7 @@ const CONTENT_TESTS: [ColumnField, (cell: string) => boolean][] = [
 export function proposeColumnMapping(table: Table): ColumnMapping {
   const mapping: ColumnMapping = {};
   const samples = sampleColumns(table);
+  const runningTotalIndexes = listRunningTotalColumns(table);
   let freeColumns = table.header
     .map((name, index) => ({ index, label: normalizeLabel(name), cells: samples[index] ?? [] }))
     .filter(({ label }) => !DECOY_HEADER.test(label) || /^total\b.*\b(tax|vat)$/.test(label));
@@ -178,8 +203,10 @@ export function proposeColumnMapping(table: Table): ColumnMapping {
   for (const field of ASSIGNMENT_ORDER) {
     for (const pattern of HEADER_PATTERNS[field]) {
       const column = freeColumns.find(
-        ({ label, cells }) =>
-          pattern.test(label) && (!NUMERIC_FIELDS.includes(field) || isMostly(cells, isAmountCell)),
+        ({ index, label, cells }) =>
+          pattern.test(label) &&
+          !(field === 'total' && runningTotalIndexes.includes(index)) &&
+          (!NUMERIC_FIELDS.includes(field) || isMostly(cells, isAmountCell)),
       );
       assignColumn(field, column?.index);
     }

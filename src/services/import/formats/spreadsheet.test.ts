@@ -41,6 +41,13 @@ describe('the proposed column mapping', () => {
     });
   });
 
+  it.each([
+    ['oldest first', ['2026-01-01|10|10', '2026-02-01|20|30', '2026-03-01|5|35']],
+    ['newest first', ['2026-03-01|5|35', '2026-02-01|20|30', '2026-01-01|10|10']],
+  ])('does not take a running total for the cost, %s', (_, rows) => {
+    expect(proposeMapping('Date|Cost|Total', ...rows)).toEqual({ date: 0, total: 1 });
+  });
+
   it('takes a parts column with text for part names', () => {
     expect(proposeMapping('Date|Parts|Cost', '2026-01-01|Wiper blades|30')).toEqual({
       date: 0,
@@ -131,6 +138,15 @@ describe('row types', () => {
     const plan = await planContent('Date,Mileage,Liters,Price\n2026-01-20,50400,38.2,61.10');
 
     expect(plan).toMatchObject({ recordCount: 0, fuelReadingCount: 1 });
+  });
+
+  it.each([
+    ['Date,Mileage,Description,Gallons,Total,MPG', 0],
+    ['Date,Mileage,Description,Gallons,Total,Shop', 1],
+  ])('takes a described quantity for fuel only in a fuel log: %s', async (header, recordCount) => {
+    expect(await planContent(`${header}\n2026-01-20,50400,Corner,2,30.00,31`)).toMatchObject({
+      recordCount,
+    });
   });
 
   it('reads a sheet of dates and odometers as readings', async () => {

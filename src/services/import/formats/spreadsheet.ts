@@ -6,9 +6,12 @@ import { isBlankCell } from '../values/numbers';
 import { findDistanceUnit } from '../values/units';
 import type { ColumnField, ColumnMapping } from './columnMapping';
 import type { SourceEntry, SourceLayout } from './sourceFormat';
-import type { Table } from './tables';
+import { hasColumns, type Table } from './tables';
 
 type EntryType = Pick<SourceEntry, 'kind' | 'costType'>;
+
+const FUEL_LOG_HEADER =
+  /\b(mpg|l 100 ?km|km l|consumption|verbrauch|(price|cost|preis) (per |pro )?(gal|gallon|l|lit(er|re)))\b/;
 
 /** A sheet with none of these is a list of odometer readings. */
 const COST_FIELDS: ColumnField[] = ['description', 'total', 'partNames', 'partsCost', 'labor'];
@@ -38,13 +41,16 @@ export function readSheetLayout({ header, rows }: Table, mapping: ColumnMapping)
     .split(/[\s()[\]]+/)
     .find((word) => /^([A-Z]{3}|[^\w])$/.test(word) && isCurrencyText(word));
   const hasCostColumns = COST_FIELDS.some((field) => field in mapping);
+  const isFuelLog = hasColumns(header, [FUEL_LOG_HEADER]);
   const findCachedEntryType = memoize(findEntryType);
 
   function inferEntryType(entry: SourceEntry, fuelVolume: string): EntryType {
     const { categoryName = '', description = '', partNames } = entry;
     const statedType = findCachedEntryType(categoryName) ?? findCachedEntryType(description);
     if (statedType) return statedType;
-    if (!description && !partNames && /[1-9]/.test(fuelVolume)) return { kind: 'fuel' };
+    // Outside a fuel log, a quantity beside a description may be that of oil or parts.
+    const mayBeFuel = isFuelLog || (!description && !partNames);
+    if (mayBeFuel && /[1-9]/.test(fuelVolume)) return { kind: 'fuel' };
     if (categoryName === '') return { kind: hasCostColumns ? 'cost' : 'reading' };
 
     // A category code says nothing about the cost, which may be insurance or the purchase price.

@@ -4,6 +4,8 @@ import { findRenewedItems } from './itemLinks';
 
 it.each([
   ['Oil change', ['oil']],
+  ['Oil change - next due 65000', ['oil']],
+  ['Replaced battery due to no start', ['battery']],
   ['Engine oil + filter', ['oil']],
   ['Oil/filter change at Discount Tire', ['oil']],
   ['Changed oil and rotated tires', ['oil']],
@@ -69,6 +71,9 @@ it.each([
   'Bremsflüssigkeit gewechselt',
   'Bremslicht',
   'Reifenwechsel',
+  'Reifen gewechselt',
+  'Replace brakes next time',
+  'Oil change declined',
   'Wechsel auf Sommerreifen',
   'Schlüssel Batterie',
   'Innenraumluftfilter',

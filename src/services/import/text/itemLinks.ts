@@ -26,13 +26,13 @@ const VOCABULARIES: Record<StandardItemKey, ItemVocabulary> = {
   brakes: {
     name: /\b(brakes?|pads|rotors?|bremsen?(wechsel|service)?|brems(belag|belaeg|scheibe|klotz|kloetz|backe|trommel)\w*|pastilhas|pastillas|plaquettes)\b|колодк/,
     decoys:
-      /\b((parking|hand|emergency|e) brakes?|brakes? (lights?|lamps?|bulbs?|fluid|oil|lines?|hoses?|pipes?|cables?|pedal|switch|booster|master|calipers?|cleaner|bleed\w*|flush\w*|sensors?|levers?|noise|squeal\w*|controller|grease|adjust\w*))\b/g,
+      /\b((parking|hand|emergency|e) brakes?|brakes? (lights?|lamps?|bulbs?|fluid|oil|lines?|hoses?|pipes?|cables?|pedal|switch|booster|master|cylinders?|calipers?|cleaner|bleed\w*|flush\w*|sensors?|levers?|noise|squeal\w*|controller|grease|adjust\w*))\b/g,
     exclusions: /\b(distributor|pedal|bled|bleed\w*|polish\w*|entluftet|entluften)\b/,
   },
   tires: {
     name: /\b(t[iy]res?|(sommer|winter|ganzjahres|allwetter|vorder|hinter)?reifen|pneus?|neumaticos?|llantas?)\b/,
     exclusions:
-      /\b(rotat\w*|pressures?|balanc\w*|rebalanc\w*|align\w*|repair\w*|patch\w*|plug\w*|punctur\w*|flat|swap\w*|switch\w*|changeover|seasonal|stor(age|ed)|valves?|sensors?|chains?|spare|shine|inflat\w*|air|sealant|tread|disposal|fix\w*|discount tire|canadian tire|(aus)?(ge)?wucht\w*|ein(ge)?lager\w*|um(ge)?steck\w*|repar\w*|(ge)?flick\w*|aufgezogen|rodizio|rotacion|pression?)\b/,
+      /\b(rotat\w*|pressures?|balanc\w*|rebalanc\w*|align\w*|repair\w*|patch\w*|plug\w*|punctur\w*|flat|swap\w*|switch\w*|changeover|seasonal|stor(age|ed)|valves?|sensors?|chains?|spare|shine|inflat\w*|air|sealant|tread|disposal|fix\w*|discount tire|canadian tire|(aus)?(ge)?wucht\w*|ein(ge)?lager\w*|um(ge)?steck\w*|repar\w*|(ge)?flick\w*|aufgezogen|gewechselt|wechsel|rodizio|rotacion|pression?)\b/,
     // Putting on the other season's set is not a replacement.
     decoys:
       /(?<!\b(new|neue|neuer|bought|\d) )\b((winter|summer|snow) t[iy]res?|(sommer|winter)reifen)\b(?! (neu|gekauft|bought|purchased))/g,
@@ -77,8 +77,16 @@ const LEADING_NON_RENEWAL = /^(checked|inspected|tested|topped|cleaned|rotated|d
 const TRAILING_NON_RENEWAL =
   /\b(checked|inspected|tested|topped (up|off)|(uber|ge)pruft|prufen|kontrolliert|(nach|auf)gefullt)$/;
 
+/** A remark after finished work, whose words would otherwise rule the work out. */
+const TRAILING_REMARK = / (next (due|at|one|change)|due to|no) .*$/;
+
 const SENTENCE_BOUNDARY = /[;\n]|\.\s/;
 const CLAUSE_BOUNDARY = /[,+&/]|\s(?:and|und|plus|with|mit|incl|inkl)\s/;
+
+function removeRemark(clause: string): string {
+  const statement = clause.replace(TRAILING_REMARK, '');
+  return RENEWAL.test(statement) ? statement : clause;
+}
 
 /** Drops the clauses that a verb at the start of `clauses` governs, up to the next renewal. */
 function dropGovernedClauses(clauses: string[], governingVerb: RegExp): string[] {
@@ -93,7 +101,10 @@ function dropGovernedClauses(clauses: string[], governingVerb: RegExp): string[]
 /** Returns the normalized clauses of `description` that may state a replacement. */
 function listRenewalClauses(description: string): string[] {
   return description.split(SENTENCE_BOUNDARY).flatMap((sentence) => {
-    const clauses = normalizeSearchText(sentence).split(CLAUSE_BOUNDARY).map(normalizeLabel);
+    const clauses = normalizeSearchText(sentence)
+      .split(CLAUSE_BOUNDARY)
+      .map(normalizeLabel)
+      .map(removeRemark);
     const forwardClauses = dropGovernedClauses(clauses, LEADING_NON_RENEWAL);
     return dropGovernedClauses(forwardClauses.reverse(), TRAILING_NON_RENEWAL).filter(
       (clause) => !NON_RENEWAL.test(clause),
