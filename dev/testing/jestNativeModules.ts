@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { jest } from '@jest/globals';
-import { NativeModules } from 'react-native';
+import { NativeModules, TextInput } from 'react-native';
 
 // These libraries have no native side under Jest. Each ships the mock that replaces it.
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,6 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's TextInput mock lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 // On Android the date picker looks up its four dialogs on import, and it ships no mock for them.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {

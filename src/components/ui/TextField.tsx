@@ -1,5 +1,13 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -49,10 +57,13 @@ export function TextField({
   onFocus,
   onBlur,
   onChangeText,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   const validBorderColor = isFocused ? colors.primaryText : colors.outlineStrong;
   const borderColor = error ? colors.statusOverdue : validBorderColor;
 
@@ -64,6 +75,7 @@ export function TextField({
     placeholderTextColor: colors.textSubtle,
     cursorColor: colors.primaryText,
     ...props,
+    ref: inputRef,
     style: [styles.input, props.multiline && styles.multiline, { color: colors.text }, inputStyle],
     // A character that the mask drops is no change, so it must not clear the field's error.
     onChangeText: (text: string) => {
@@ -71,6 +83,10 @@ export function TextField({
     },
     onFocus: (event: Parameters<NonNullable<typeof onFocus>>[0]) => {
       setIsFocused(true);
+      // iOS applies `selectTextOnFocus` only in `focus()`, and not for a tap or `autoFocus`.
+      if (Platform.OS === 'ios' && props.selectTextOnFocus) {
+        inputRef.current?.setSelection(0, props.value?.length ?? 0);
+      }
       onFocus?.(event);
     },
     onBlur: (event: Parameters<NonNullable<typeof onBlur>>[0]) => {

@@ -45,7 +45,7 @@ export function PartEditor(props: PartEditorProps): ReactElement {
     for (const key of ['name', 'quantity', 'cost'] as const) {
       setValue(`${path}.${key}`, nextValues[key], { shouldValidate: true });
     }
-    setFocus(`${path}.cost`, { shouldSelect: true });
+    setFocus(`${path}.cost`);
   }
 
   async function finishEditing(): Promise<void> {
@@ -80,6 +80,7 @@ export function PartEditor(props: PartEditorProps): ReactElement {
           onFocus={onActivate}
         />
         <AmountField
+          selectTextOnFocus
           control={control}
           name={`${path}.cost`}
           label={t('record.part.cost')}
