@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import type { Network } from './network';
@@ -10,7 +11,13 @@ function isConnected(state: NetworkState): boolean {
 export const deviceNetwork: Network = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state for each change of signal strength or estimated bandwidth.
+      if (isEqual(state, previousState)) return;
+      previousState = state;
+      listener(isConnected(state));
+    });
     return () => subscription.remove();
   },
 };

@@ -1,5 +1,5 @@
 export interface Network {
   isOnline(): Promise<boolean>;
-  /** May repeat the previous value. Returns the unsubscribe function. */
+  /** Repeats `true` after a switch to another network. Returns the unsubscribe function. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
