@@ -39,10 +39,18 @@ type DateStyle = keyof typeof DATE_STYLES;
 /** A date whose three parts are distinguishable in any order. */
 const PROBE_DATE = { year: '2033', month: '11', day: '22' };
 
+/** Hermes on iOS ignores the `calendar` option, so the probe date may be in another calendar. */
 function detectDatePattern(formattedProbeDate: string): DatePattern {
   const text = normalizeNumberText(formattedProbeDate);
+  const indexes = {
+    year: text.search(/\d{4}/),
+    month: text.indexOf(PROBE_DATE.month),
+    day: text.indexOf(PROBE_DATE.day),
+  };
   const order: DatePart[] = ['year', 'month', 'day'];
-  order.sort((left, right) => text.indexOf(PROBE_DATE[left]) - text.indexOf(PROBE_DATE[right]));
+  if (order.every((part) => indexes[part] >= 0)) {
+    order.sort((left, right) => indexes[left] - indexes[right]);
+  }
   return { order, separator: /[./-]/.exec(text)?.[0] ?? '/' };
 }
 

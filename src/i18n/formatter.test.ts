@@ -15,6 +15,7 @@ const yen = createFormatter({ locale: 'en-US', currency: 'JPY' });
 
 afterEach(() => {
   vi.unstubAllEnvs();
+  vi.restoreAllMocks();
 });
 
 describe('money', () => {
@@ -88,6 +89,17 @@ describe('dates', () => {
     vi.stubEnv('TZ', 'Europe/Berlin');
     const formatter = createFormatter({ locale: 'de-DE', currency: 'EUR' });
     expect(formatter.formatDateTime('2026-05-01T22:30:00Z')).toBe('2. Mai 2026, 0:30');
+  });
+
+  it.each([
+    ['th-TH', ['day', 'month', 'year']],
+    ['fa-IR', ['year', 'month', 'day']],
+  ])('finds the date order of %s when Intl ignores the calendar option', (locale, order) => {
+    const { DateTimeFormat } = Intl;
+    vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locales, options) {
+      return new DateTimeFormat(locales, { ...options, calendar: undefined });
+    });
+    expect(createFormatter({ locale, currency: 'USD' }).datePattern.order).toEqual(order);
   });
 
   it('omits only the current year from a short date', () => {

@@ -25,3 +25,7 @@ it("keeps the phone's formats for a language without a translation", () => {
 it("combines a chosen language with the phone's region", () => {
   expect(resolveLocale('de', US_REGION)).toBe('de-US');
 });
+
+it("follows the phone's region when it differs from the region of its language", () => {
+  expect(resolveLocale('system', { ...US_REGION, regionCode: 'DE' })).toBe('en-DE');
+});

@@ -9,8 +9,12 @@ export function resolveLanguage(preference: LanguagePreference, region: Region):
   return LANGUAGES.find((language) => language === region.languageCode) ?? 'en';
 }
 
-/** Returns the locale of dates and numbers: the phone's, unless the user chose another language. */
+/**
+ * Returns the locale of dates and numbers. On iOS the region is a setting of its own, which
+ * `languageTag` need not contain.
+ */
 export function resolveLocale(preference: LanguagePreference, region: Region): string {
-  if (preference === 'system' || preference === region.languageCode) return region.languageTag;
-  return region.regionCode === null ? preference : `${preference}-${region.regionCode}`;
+  const language = resolveLanguage(preference, region);
+  if (preference === 'system' && language !== region.languageCode) return region.languageTag;
+  return region.regionCode === null ? language : `${language}-${region.regionCode}`;
 }
