@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSessionState } from '@/hooks/useSessionState';
@@ -12,12 +12,18 @@ export function RootLayout(): ReactElement {
   const { colors, scheme } = useTheme();
   const isSignedIn = useSessionState().status === 'signedIn';
 
+  // The native stack's container has this background, which shows during a transition.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors.background, scheme]);
+
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);
   }, [colors.background]);
 
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Protected guard={isSignedIn}>
@@ -27,6 +33,6 @@ export function RootLayout(): ReactElement {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
-    </>
+    </ThemeProvider>
   );
 }
