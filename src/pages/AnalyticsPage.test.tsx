@@ -129,7 +129,7 @@ it('prices an overdue oil change at its last bill, for each time it falls due', 
 
 it('steps through the cumulative cost for a screen reader', async () => {
   await openAnalytics([createRepair(100_00, '2026-03-01'), createRepair(50_00)]);
-  const chart = screen.getByRole('slider', { name: 'Cumulative cost' });
+  const chart = screen.getByRole('adjustable', { name: 'Cumulative cost' });
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 

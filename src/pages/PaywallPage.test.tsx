@@ -30,14 +30,14 @@ async function pressButton(name: string): Promise<void> {
 }
 
 function findChart() {
-  return screen.findByRole('slider', { name: CHART_LABEL });
+  return screen.findByRole('adjustable', { name: CHART_LABEL });
 }
 
 describe('purchase', () => {
   it('acceptance 9: Analytics shows the paywall without PRO, and the charts after a purchase', async () => {
     await openAnalytics();
     expect(await screen.findByText('Odoledger PRO')).toBeOnTheScreen();
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
 
     await pressButton(PURCHASE_LABEL);
 
@@ -62,7 +62,7 @@ describe('purchase', () => {
     await pressButton(PURCHASE_LABEL);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it('says so when billing becomes unreachable before the purchase', async () => {
@@ -169,7 +169,7 @@ describe('the cached entitlement', () => {
     app.services.billing.setState({ entitlement: FREE_ENTITLEMENT });
     act(() => app.services.lifecycle.enterForeground());
     await screen.findByText(PURCHASE_LABEL);
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
 
     await pressButton(PURCHASE_LABEL);
     expect(await findChart()).toHaveAccessibilityValue({ text: /\$200\.00/ });

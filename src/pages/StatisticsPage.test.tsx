@@ -22,7 +22,7 @@ async function openStatistics() {
 }
 
 function findChart() {
-  return screen.findByRole('slider', { name: 'Spend by month' });
+  return screen.findByRole('adjustable', { name: 'Spend by month' });
 }
 
 it('splits the last 12 months by category and by vehicle, without PRO', async () => {
@@ -112,9 +112,11 @@ it('offers all time when the period has no record', async () => {
 
   fireEvent.press(await screen.findByText('Show all time'));
 
-  expect(await screen.findByRole('slider', { name: 'Spend by year' })).toHaveAccessibilityValue({
-    text: '2010, $600.00, 1 record',
-  });
+  expect(await screen.findByRole('adjustable', { name: 'Spend by year' })).toHaveAccessibilityValue(
+    {
+      text: '2010, $600.00, 1 record',
+    },
+  );
 });
 
 it('invites a first record when there is none', async () => {

@@ -68,7 +68,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactElement {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={lastIndex}
