@@ -31,10 +31,21 @@ const importZones = [
 const hermesMissingProperties = [
   { property: 'toSorted' },
   { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
   ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
     (property) => ({ object: 'Intl', property }),
   ),
 ].map((restriction) => ({ ...restriction, message: 'Hermes lacks it on at least one platform.' }));
+
+const hermesMissingGlobals = ['Buffer', 'crypto', 'FinalizationRegistry', 'Iterator'].map(
+  (name) => ({
+    name,
+    message: 'React Native does not define it.',
+  }),
+);
 
 const CONTAINS_WORD = '/[A-Za-z]{2}/';
 const TEXT_PROPS = '/^(accessibilityHint|accessibilityLabel|label|message|placeholder|title)$/';
@@ -43,6 +54,19 @@ const restrictedSyntax = [
   {
     selector: 'Property[key.name=/^(notation|signDisplay)$/]',
     message: "Hermes on iOS ignores Intl.NumberFormat's notation and signDisplay options.",
+  },
+  {
+    selector:
+      'CallExpression[callee.object.callee.property.name=/^(entries|keys|values)$/][callee.object.arguments.length=0]',
+    message: 'Hermes lacks iterator helpers. Spread the iterator into an array.',
+  },
+  {
+    selector: 'Property[key.name="shouldSelect"]',
+    message: "A native TextInput has no select(). Set the field's selectTextOnFocus.",
+  },
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'iOS derives no trait from this role. Use accessibilityRole="adjustable".',
   },
   ...[
     `JSXText[value=${CONTAINS_WORD}]`,
@@ -88,6 +112,7 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'no-restricted-globals': ['error', ...hermesMissingGlobals],
       'no-restricted-properties': ['error', ...hermesMissingProperties],
       'no-restricted-syntax': ['error', ...restrictedSyntax],
     },
