@@ -3,8 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { findRecord } from '@/db/records/recordQueries';
 import { saveRecords } from '@/db/records/recordWrites';
-import { outbox } from '@/db/schema';
-import type { Vehicle } from '@/domain/model';
+import { readReview } from '@/db/review/review';
+import { drafts, outbox } from '@/db/schema';
+import { changeVehicleUnit } from '@/db/vehicles/unitChange';
+import { deleteVehicles } from '@/db/vehicles/vehicleWrites';
+import type { DistanceUnit, Vehicle } from '@/domain/model';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
 import { fillField, fillTotal, listSavedRecords, pressControl } from '../../dev/testing/recordForm';
@@ -21,7 +24,27 @@ beforeEach(async () => {
 
 const listRecords = () => listSavedRecords(app.database, vehicle.id);
 
+function convertUnit(sourceUnit: DistanceUnit, targetUnit: DistanceUnit): Promise<void> {
+  return app.database.write((transaction) =>
+    changeVehicleUnit(transaction, vehicle.id, { sourceUnit, targetUnit, mode: 'convert' }),
+  );
+}
+
+function deleteVehicle(): Promise<void> {
+  return app.database.write((transaction) => deleteVehicles(transaction, [vehicle.id]));
+}
+
 describe('editing', () => {
+  it('does not shift an untouched odometer that was entered in another unit', async () => {
+    const record = await seedRecord(app.database, vehicle.id, { odometer: 60_002 });
+    await convertUnit('km', 'mi');
+    await app.render(`/records/${record.id}/edit`);
+    await pressControl('Save record');
+    await act(() => convertUnit('mi', 'km'));
+
+    expect(await listRecords()).toMatchObject([{ odometer: 60_002 }]);
+  });
+
   it('saves an untouched record unchanged in German', async () => {
     app = await startTestApp({ region: GERMAN_REGION });
     vehicle = await seedVehicle(app.database);
@@ -84,6 +107,29 @@ describe('editing', () => {
   });
 });
 
+describe('a change from another phone while the form is open', () => {
+  beforeEach(async () => {
+    await app.render(`/records/new?vehicleId=${vehicle.id}`);
+    await fillField('Odometer', '50500');
+  });
+
+  it('does not turn typed kilometers into miles', async () => {
+    await act(() => convertUnit('km', 'mi'));
+    await pressControl('Save record');
+
+    expect(await listRecords()).toMatchObject([{ odometer: 31_379 }]);
+  });
+
+  it('leaves the record under Review if its vehicle was deleted', async () => {
+    await act(deleteVehicle);
+    await pressControl('Save record');
+
+    expect(await app.database.read(readReview)).toMatchObject({
+      orphanGroups: [{ orphanCount: 1 }],
+    });
+  });
+});
+
 describe('an unsaved record', () => {
   const openForm = () => app.render(`/records/new?vehicleId=${vehicle.id}`);
 
@@ -111,6 +157,20 @@ describe('an unsaved record', () => {
     await restartApp(GERMAN_REGION);
 
     expect(await screen.findByLabelText('Datum')).toHaveDisplayValue('04.03.2026');
+  });
+
+  it("converts its odometer when the vehicle's unit has changed since", async () => {
+    await fillField('Odometer', '50500');
+    await act(() => convertUnit('km', 'mi'));
+    await restartApp();
+
+    expect(await screen.findByLabelText('Odometer')).toHaveDisplayValue('31,379');
+  });
+
+  it('is deleted with its vehicle', async () => {
+    await act(deleteVehicle);
+
+    expect(await app.database.read((executor) => executor.$count(drafts))).toBe(0);
   });
 
   it('can be replaced by a blank form', async () => {

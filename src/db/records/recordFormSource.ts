@@ -3,7 +3,7 @@ import type { CalendarDate, HealthItem, ItemKey, ServiceRecord, Vehicle } from '
 import { compareChecklistOrder, isItemApplicable } from '@/domain/vehicleHealth';
 
 import type { Executor } from '../database';
-import { findDraft } from '../drafts';
+import { findDraft, getDraftKey } from '../drafts';
 import { listTrackedItems } from '../health/healthQueries';
 import { findOdometerContext } from '../odometer/odometerEntries';
 import type { Stored } from '../syncedRows';
@@ -53,7 +53,9 @@ export async function findRecordFormSource(
     )
     .sort(compareChecklistOrder);
   const presetItem = items.find(({ key }) => target.kind === 'new' && key === target.itemKey);
-  const draftKey = original ? `editRecord:${original.id}` : `newRecord:${vehicle.id}`;
+  const draftKey = original
+    ? getDraftKey('editRecord', original.id)
+    : getDraftKey('newRecord', vehicle.id);
 
   return {
     vehicle,

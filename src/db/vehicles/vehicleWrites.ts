@@ -4,6 +4,7 @@ import type { Vehicle } from '@/domain/model';
 import { healthItemAggregate, readingAggregate, vehicleAggregate } from '../aggregates';
 import { isAnyOf } from '../bulk';
 import type { Transaction } from '../database';
+import { deleteOrphanedDrafts } from '../drafts';
 import { createStandardItems } from '../health/healthItemWrites';
 import { deleteMatchingRecords } from '../records/recordWrites';
 import { healthItems, odometerReadings, serviceRecords, vehicles } from '../schema';
@@ -36,7 +37,7 @@ export async function saveVehicles(
   await saveRows(transaction, vehicleAggregate, edits);
 }
 
-/** Deletes the vehicles with their records, photos, readings and health items. */
+/** Deletes the vehicles with their records, photos, readings, health items and drafts. */
 export async function deleteVehicles(
   transaction: Transaction,
   vehicleIds: string[],
@@ -45,4 +46,5 @@ export async function deleteVehicles(
   await deleteRows(transaction, readingAggregate, isAnyOf(odometerReadings.vehicleId, vehicleIds));
   await deleteRows(transaction, healthItemAggregate, isAnyOf(healthItems.vehicleId, vehicleIds));
   await deleteRows(transaction, vehicleAggregate, isAnyOf(vehicles.id, vehicleIds));
+  await deleteOrphanedDrafts(transaction, vehicles);
 }

@@ -22,6 +22,7 @@ export function useRecordDraft(
   subscribe: UseFormSubscribe<RecordFormValues>,
 ): () => Promise<void> {
   const { draftKey, recordId, revision, pristineValues } = session;
+  const { unit } = session.vehicle;
   const dateOrder = useFormatter().datePattern.order;
   const isClosed = useRef(false);
 
@@ -31,7 +32,7 @@ export function useRecordDraft(
   const storeValues = useDebouncedCallback((values: RecordFormValues) => {
     if (isClosed.current) return;
     draftWrite.mutate(
-      isEqual(values, pristineValues) ? null : { recordId, revision, dateOrder, values },
+      isEqual(values, pristineValues) ? null : { recordId, revision, dateOrder, unit, values },
     );
   }, DRAFT_DELAY_MS);
 

@@ -55,7 +55,7 @@ export function useRecordFormSession(target: RecordFormTarget): {
       const source = await findRecordFormSource(executor, target);
       if (source === null) return null;
 
-      const draft = restoreDraft(source.draft, formatter);
+      const draft = restoreDraft(source.draft, formatter, source.vehicle.unit);
       return {
         ...source,
         sessionId,

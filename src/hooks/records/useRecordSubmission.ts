@@ -1,7 +1,7 @@
 import type { Executor } from '@/db/database';
 import { deleteDraft } from '@/db/drafts';
 import { checkOdometerEntry } from '@/db/odometer/odometerWarnings';
-import { saveRecords } from '@/db/records/recordWrites';
+import { saveRecordInUnit } from '@/db/records/recordWrites';
 import type { ServiceRecord } from '@/domain/model';
 import type { OdometerWarning } from '@/domain/odometer';
 import { isBeforePurchase, isPayerAmbiguous } from '@/domain/recordValidation';
@@ -71,9 +71,11 @@ export function useRecordSubmission(
     },
     async write(transaction, { output: { payer, ...fields } }) {
       const isPaidByPreviousOwner = payer === 'previousOwner' && isPayerRelevant(fields, session);
-      await saveRecords(transaction, [
+      await saveRecordInUnit(
+        transaction,
         { ...fields, id: recordId, revision, vehicleId: vehicle.id, isPaidByPreviousOwner },
-      ]);
+        vehicle.unit,
+      );
       await deleteDraft(transaction, draftKey);
     },
     onSaved,
