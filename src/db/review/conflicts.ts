@@ -1,8 +1,8 @@
-import { asc, desc, isNull } from 'drizzle-orm';
+import { asc, desc, isNull, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../bulk';
 import type { Executor, Transaction } from '../database';
-import { conflicts } from '../schema';
+import { conflicts, syncState } from '../schema';
 import { findTypedRows, getAggregate, type TypedRow } from '../sync/rowTypes';
 import { deleteRows } from '../syncedRows';
 import { deleteWithChildren, saveVersion } from './versionWrites';
@@ -14,13 +14,18 @@ export interface Conflict {
   current: TypedRow;
 }
 
-const IS_OPEN = isNull(conflicts.deletedAt);
+/**
+ * No conflict is open in the middle of a pull: the version that replaced its row can be on a later
+ * page, so the user would choose between the wrong two versions.
+ */
+const IS_OPEN = sql`${isNull(conflicts.deletedAt)}
+  and not exists (select 1 from ${syncState} where ${syncState.hasMorePages})`;
 
 export function countConflicts(executor: Executor): Promise<number> {
   return executor.$count(conflicts, IS_OPEN);
 }
 
-/** Lists the newest conflicts. One whose row has not been pulled yet is left out until it has. */
+/** Lists the newest conflicts first. */
 export async function listConflicts(executor: Executor, limit: number): Promise<Conflict[]> {
   const rows = await executor
     .select()

@@ -59,6 +59,15 @@ describe('a conflict', () => {
     });
   });
 
+  it('is hidden until the pull that may hold its current version has ended', async () => {
+    await exchangeOnce(database, { hasMore: true });
+    expect(await database.read(readReview)).toMatchObject({ entryCount: 0, conflicts: [] });
+
+    await exchangeOnce(database);
+
+    expect(await database.read(countReviewEntries)).toBe(1);
+  });
+
   it('is dismissed on every phone when the current version is kept', async () => {
     await decide((transaction, { conflicts }) => keepCurrentVersion(transaction, conflicts[0]!));
 

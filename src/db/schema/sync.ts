@@ -9,6 +9,8 @@ export const syncState = sqliteTable('sync_state', {
   /** Null until the first response. */
   epoch: text('epoch'),
   cursor: integer('cursor').notNull(),
+  /** True between the pages of a pull. */
+  hasMorePages: integer('has_more_pages', { mode: 'boolean' }).notNull(),
   /** True once every page of the account's backup has been received. */
   isRestored: integer('is_restored', { mode: 'boolean' }).notNull(),
   isPaused: integer('is_paused', { mode: 'boolean' }).notNull(),

@@ -5,7 +5,7 @@ import { requeueUploadedPhotos } from '../photos/uploadStates';
 import { outbox, rejections, type SyncedRowType } from '../schema';
 import { hasNoOutboxEntry, requeueRows } from './outboxQueue';
 import { getAggregate, ROW_TYPES_PARENTS_FIRST } from './rowTypes';
-import { updateSyncState } from './syncState';
+import { storePullPosition } from './syncState';
 
 const ROWS_PER_READ = 1000;
 
@@ -20,7 +20,7 @@ export async function resetToEpoch(transaction: Transaction, epoch: string): Pro
     await requeueSettledRows(transaction, type);
   }
   await requeueUploadedPhotos(transaction);
-  await updateSyncState(transaction, { epoch, cursor: 0 });
+  await storePullPosition(transaction, { epoch, cursor: 0, hasMorePages: true });
   transaction.markChanged('sync');
 }
 

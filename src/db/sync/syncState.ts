@@ -8,6 +8,7 @@ const STATE_ID = 1;
 const INITIAL_STATE: SyncState = {
   epoch: null,
   cursor: 0,
+  hasMorePages: false,
   isRestored: false,
   isPaused: false,
   lastSyncedAt: null,
@@ -28,4 +29,13 @@ export async function updateSyncState(
     .insert(syncState)
     .values({ id: STATE_ID, ...INITIAL_STATE, ...changes })
     .onConflictDoUpdate({ target: syncState.id, set: changes });
+}
+
+export async function storePullPosition(
+  transaction: Transaction,
+  position: Pick<SyncState, 'epoch' | 'cursor' | 'hasMorePages'>,
+): Promise<void> {
+  const { hasMorePages } = await readSyncState(transaction);
+  if (hasMorePages !== position.hasMorePages) transaction.markChanged('sync');
+  await updateSyncState(transaction, position);
 }

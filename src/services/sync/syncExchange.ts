@@ -9,7 +9,7 @@ import {
   readOutboxBatch,
 } from '@/db/sync/outboxQueue';
 import { storePulledRows } from '@/db/sync/pulledRows';
-import { readSyncState, updateSyncState } from '@/db/sync/syncState';
+import { readSyncState, storePullPosition, updateSyncState } from '@/db/sync/syncState';
 
 import { PROTOCOL_VERSION, type SyncRequest, type SyncResponse } from './syncProtocol';
 
@@ -56,7 +56,7 @@ export async function completeExchange(
   response: SyncResponse,
   defaultCurrency: string,
 ): Promise<boolean> {
-  const { epoch, cursor, results } = response;
+  const { epoch, cursor, hasMore, results } = response;
   if (request.epoch !== null && request.epoch !== epoch) {
     await resetToEpoch(transaction, epoch);
     return false;
@@ -71,8 +71,8 @@ export async function completeExchange(
   });
   await storeChangeResults(transaction, entryResults);
   await storePulledRows(transaction, response);
-  await updateSyncState(transaction, { epoch, cursor });
-  if (response.hasMore) return false;
+  await storePullPosition(transaction, { epoch, cursor, hasMorePages: hasMore });
+  if (hasMore) return false;
 
   // Only now is it known whether the account has a currency.
   await saveCurrencyIfUnset(transaction, defaultCurrency);

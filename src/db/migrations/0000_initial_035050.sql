@@ -163,6 +163,7 @@ CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`epoch` text,
 	`cursor` integer NOT NULL,
+	`has_more_pages` integer NOT NULL,
 	`is_restored` integer NOT NULL,
 	`is_paused` integer NOT NULL,
 	`last_synced_at` text
