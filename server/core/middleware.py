@@ -1,4 +1,5 @@
 import json
+from collections.abc import Callable
 
 from asgiref.typing import (
     ASGI3Application,
@@ -8,8 +9,16 @@ from asgiref.typing import (
     HTTPScope,
 )
 from django.conf import settings
+from django.utils.decorators import sync_and_async_middleware
+from django.views.decorators.cache import cache_control
 
 from core.errors import ApiError, ErrorCode
+
+
+@sync_and_async_middleware
+def prevent_response_caching(get_response: Callable[..., object]) -> Callable[..., object]:
+    """Without `no-store`, iOS writes requests and responses, tokens included, to its URL cache."""
+    return cache_control(no_store=True)(get_response)
 
 
 class BodySizeLimitMiddleware:

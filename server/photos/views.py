@@ -53,7 +53,7 @@ class PhotoView(APIView):
         """Returns a photo of the signed-in account."""
         content = read_photo(user_id=get_user(request).id, remote_key=remote_key)
         # The app keeps its own copy per account. An HTTP cache would outlast account deletion.
-        return HttpResponse(content, "image/jpeg", headers={"Cache-Control": "no-store"})
+        return HttpResponse(content, "image/jpeg")
 
     @extend_schema(
         operation_id="deletePhoto",
