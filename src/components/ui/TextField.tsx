@@ -130,6 +130,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     fontFamily: fontFamilies.regular,
     fontSize: textStyles.body.fontSize,
+    // iOS recycles inputs, and without a value a placeholder keeps the previous input's spacing.
+    letterSpacing: 0,
     // The frame's border shows focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
