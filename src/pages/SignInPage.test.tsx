@@ -138,6 +138,18 @@ describe('sign-in by password', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Your log could not be opened/);
   });
+
+  it('asks for an update when the log is from a newer version', async () => {
+    const app = await startTestApp();
+    app.services.server.accounts.getOrCreateAccount(TEST_EMAIL).password = PASSWORD;
+    await app.database.write((transaction) => transaction.run('pragma user_version = 999'));
+    await app.runtime.session.signOut();
+    await app.render('/');
+
+    await submitPassword(PASSWORD);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Install the latest version/);
+  });
 });
 
 describe('forgot password', () => {

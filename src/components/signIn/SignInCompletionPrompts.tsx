@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ConfirmSheet, Notice, Text } from '@/components/ui';
+import { NewerDatabaseError } from '@/db/migrate';
 import type { SignInCompletion } from '@/hooks/signIn/useSignInCompletion';
 
 interface SignInCompletionPromptsProps {
@@ -13,9 +14,13 @@ export function SignInCompletionPrompts({
 }: SignInCompletionPromptsProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const errorKind =
+    completion.error instanceof NewerDatabaseError ? 'newerDatabase' : 'startFailed';
   return (
     <>
-      {completion.hasFailed && <Notice tone="danger" message={t('signIn.openFailed')} />}
+      {completion.error && (
+        <Notice tone="danger" message={t(`common.errorPage.${errorKind}.message`)} />
+      )}
       <BottomSheet
         isVisible={completion.needsChoice && !isConfirmingErase}
         title={t('signIn.previousData.title')}

@@ -13,7 +13,8 @@ export interface SignInCompletion {
   choose: (choice: PreviousDataChoice) => void;
   cancel: () => void;
   isOpening: boolean;
-  hasFailed: boolean;
+  /** Why the account's data could not be opened. */
+  error: Error | null;
 }
 
 /** The steps on the phone after the server has accepted a code or password. */
@@ -38,6 +39,6 @@ export function useSignInCompletion(): SignInCompletion {
     },
     cancel: () => setPendingResult(null),
     isOpening: opening.isPending,
-    hasFailed: opening.isError,
+    error: opening.error,
   };
 }

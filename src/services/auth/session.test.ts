@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { NewerDatabaseError } from '@/db/migrate';
 import { listVehicles } from '@/db/vehicles/vehicleQueries';
 
 import { seedVehicle } from '../../../dev/testing/builders';
@@ -155,6 +156,16 @@ describe('signing out', () => {
     expect(await services.tokenStore.load()).toBeNull();
   });
 
+  it('works on a full disk', async () => {
+    const { services, runtime } = await signInWithVehicle();
+    services.keyValueStore.setItem = () => Promise.reject(new Error('database or disk is full'));
+
+    await runtime.session.signOut();
+
+    expect(getStatus(runtime)).toBe('signedOut');
+    expect(await services.tokenStore.load()).toBeNull();
+  });
+
   it('shows a second account none of the data', async () => {
     const { runtime } = await signInWithVehicle();
     await runtime.session.signOut();
@@ -174,6 +185,29 @@ describe('signing out', () => {
     expect((await getOpenAccount(runtime).api.get('/account')).data.email).toBe(
       'second@example.com',
     );
+  });
+});
+
+describe('a sign-in to a database from a newer version', () => {
+  async function failSignIn() {
+    const { services, runtime, account } = await signInWithVehicle();
+    await account.database.write((transaction) => transaction.run('pragma user_version = 999'));
+    await runtime.session.signOut();
+    await expect(signInTestUser(runtime)).rejects.toThrow(NewerDatabaseError);
+    return services;
+  }
+
+  it('does not make the next start fail', async () => {
+    const services = await failSignIn();
+
+    expect(getStatus(await startRuntime(services))).toBe('signedOut');
+  });
+
+  it('leaves the data in place', async () => {
+    const services = await failSignIn();
+
+    const [connection] = services.sqliteFiles.connections.values();
+    expect(await connection.query('select name from vehicles', [])).toEqual([['Daily Civic']]);
   });
 });
 

@@ -79,7 +79,8 @@ export async function restoreSession(
 
   async function endSession(account: Account, expiredEmail: string | null): Promise<void> {
     if (account.signal.aborted) return;
-    await updateRegistry({ signedInUserId: null });
+    // A full disk must not block this. A cached session without tokens ends at its first request.
+    await updateRegistry({ signedInUserId: null }).catch(noop);
     store.setState({ status: 'signedOut', expiredEmail }, true);
     await account.close();
     await tokenStore.clear();
@@ -111,7 +112,14 @@ export async function restoreSession(
         const localAccount = { user, storageId: knownAccount?.storageId ?? services.createUuid() };
         await tokenStore.save({ userId: user.id, accessToken, refreshToken });
         await registerAccount(localAccount);
-        await startSession(localAccount);
+        try {
+          await startSession(localAccount);
+        } catch (error) {
+          // Otherwise every later start would fail too, with no way to reach another account.
+          await updateRegistry({ signedInUserId: null });
+          await tokenStore.clear();
+          throw error;
+        }
       }),
 
     updateUser: (user) =>

@@ -21,7 +21,8 @@ export const common: Translation<'common'> = {
   undo: 'Rückgängig',
   clearSearch: 'Suche leeren',
   loading: 'Wird geladen',
-  saveFailed: 'Das Speichern hat nicht geklappt. Es wurde nichts geändert, versuch es noch einmal.',
+  saveFailed:
+    'Das Speichern hat nicht geklappt. Es wurde nichts geändert. Prüfe den freien Speicher und versuch es noch einmal.',
   loadError: {
     title: 'Das Laden hat nicht geklappt',
     message: 'Deine Daten wurden nicht verändert.',

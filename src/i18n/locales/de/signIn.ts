@@ -60,6 +60,4 @@ export const signIn: Translation<'signIn'> = {
     eraseMessage: 'Seine Fahrzeuge, Einträge und Fotos werden endgültig von diesem Handy entfernt.',
     eraseConfirm: 'Endgültig löschen',
   },
-  openFailed:
-    'Dein Serviceheft ließ sich nicht öffnen. Prüfe den freien Speicher, aktualisiere die App und versuch es erneut.',
 };

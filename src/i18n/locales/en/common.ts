@@ -19,7 +19,8 @@ export const common = {
   undo: 'Undo',
   clearSearch: 'Clear search',
   loading: 'Loading',
-  saveFailed: 'That could not be saved. Nothing was changed, so you can try again.',
+  saveFailed:
+    'That could not be saved, and nothing was changed. Check your free storage and try again.',
   loadError: {
     title: 'This could not be loaded',
     message: 'Your data has not been changed.',

@@ -57,6 +57,4 @@ export const signIn = {
     eraseMessage: 'Its vehicles, records and photos are removed from this phone for good.',
     eraseConfirm: 'Erase for good',
   },
-  openFailed:
-    'Your log could not be opened. Check your free storage, update the app and try again.',
 } as const;
