@@ -57,6 +57,7 @@ export function useHistoryPages(filter: HistoryFilter): HistoryPages {
     gcTime: 0,
   });
   const pageCount = query.data?.pages.length ?? 0;
+  const hasNewestPage = query.data?.pages[0]?.newerPage === null;
 
   // The `maxPages` option would add and evict in one render. FlashList keeps its scroll position
   // only when the item count changes, so the eviction needs a render of its own.
@@ -72,6 +73,17 @@ export function useHistoryPages(filter: HistoryFilter): HistoryPages {
         },
     );
   }, [pageCount, queryClient, queryKey]);
+
+  // A refetch starts from the first page's request. Once the newest record is loaded again after an
+  // eviction, that must be the open request, or a record that is saved next would be left out.
+  useEffect(() => {
+    if (!hasNewestPage) return;
+    queryClient.setQueryData<InfiniteData<HistoryPage>>(queryKey, (data) =>
+      data?.pageParams[0]
+        ? { ...data, pageParams: [null, ...data.pageParams.slice(1)] }
+        : undefined,
+    );
+  }, [hasNewestPage, queryClient, queryKey]);
 
   function loadPage(direction: PageRequest['direction']): void {
     lastDirection.current = direction;
