@@ -34,6 +34,14 @@ it('saves an implausible value only after a confirmation', async () => {
   expect(await screen.findByText('604,500 km')).toBeOnTheScreen();
 });
 
+it("names the purchase odometer when today's reading is below it", async () => {
+  await openPage();
+
+  await submitValue('49000');
+
+  expect(await screen.findByText(/below the purchase odometer of 50,000.km/)).toBeOnTheScreen();
+});
+
 it('lowers the odometer when its reading is corrected', async () => {
   await openPage();
 

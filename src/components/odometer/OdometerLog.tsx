@@ -36,7 +36,7 @@ export function OdometerLog({ summary }: { summary: VehicleSummary }): ReactElem
   const [editedReading, setEditedReading] = useState<Stored<OdometerReading> | null>(null);
   const closeEditor = (): void => setEditedReading(null);
 
-  const form = useReadingForm(null);
+  const form = useReadingForm(vehicle, null);
   const { discardSheet, leaveForm } = useDiscardConfirmation(form.formState.isDirty);
   const saver = useReadingSave(vehicle, null, () => leaveForm());
 

@@ -19,7 +19,7 @@ interface ReadingEditorProps {
 export function ReadingEditor({ vehicle, reading, onDone }: ReadingEditorProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const form = useReadingForm(reading);
+  const form = useReadingForm(vehicle, reading);
   const saver = useReadingSave(vehicle, reading, onDone);
   const deletion = useDatabaseMutation(deleteReadings);
   const restoration = useDatabaseMutation(saveReadings);

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
@@ -16,12 +17,22 @@ import { useFormatter } from '../useFormatter';
 export type ReadingForm = UseFormReturn<{ value: string; date: string }, unknown, OdometerEntry>;
 
 /** `original` is the reading to edit, or null for a new one. */
-export function useReadingForm(original: OdometerReading | null): ReadingForm {
+export function useReadingForm(vehicle: Vehicle, original: OdometerReading | null): ReadingForm {
+  const { t } = useTranslation();
   const fields = useFieldSchemas();
   const formatter = useFormatter();
   const currentDate = useCurrentDate();
+  const schema = z
+    .object({ value: fields.odometer, date: fields.pastDate })
+    // An older reading may be a previous owner's. Today's would be saved without any effect.
+    .refine(({ value, date }) => date < currentDate || value >= vehicle.purchaseOdometer, {
+      path: ['value'],
+      error: t('odometer.belowPurchase', {
+        value: formatter.formatDistance(vehicle.purchaseOdometer, vehicle.unit),
+      }),
+    });
   return useForm({
-    resolver: zodResolver(z.object({ value: fields.odometer, date: fields.pastDate })),
+    resolver: zodResolver(schema),
     defaultValues: {
       value: original ? formatter.formatInteger(original.value) : '',
       date: formatter.formatDateInput(original?.date ?? currentDate),

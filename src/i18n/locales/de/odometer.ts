@@ -5,6 +5,8 @@ export const odometer: Translation<'odometer'> = {
   update: 'Stand aktualisieren',
   date: 'Datum',
   currentHint: 'Bisher {{value}}',
+  belowPurchase:
+    'Das liegt unter dem Stand beim Kauf ({{value}}). Ist der falsch, korrigiere ihn unter „Fahrzeug bearbeiten“.',
   save: 'Stand speichern',
   readings: 'Bisherige Stände',
   progress_one: '+{{distance}} an {{count}} Tag',

@@ -3,6 +3,8 @@ export const odometer = {
   update: 'Update odometer',
   date: 'Date',
   currentHint: 'Now at {{value}}',
+  belowPurchase:
+    'This is below the purchase odometer of {{value}}. If that is wrong, correct it under Edit vehicle.',
   save: 'Save reading',
   readings: 'Readings',
   progress_one: '+{{distance}} in {{count}} day',
