@@ -1,0 +1,28 @@
+import type { RowByType } from '@/db/sync/rowTypes';
+import type { CalendarDate } from '@/domain/model';
+
+/** The controls of a long export or import. */
+export interface TaskOptions {
+  /** Receives the finished share of the work, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Returns a photo's JPEG, downloading it if necessary. Rejects when it is unavailable. */
+export type ReadPhoto = (photo: RowByType['photo']) => Promise<Uint8Array>;
+
+/** The export would exceed a stated limit. */
+export class ExportLimitError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'ExportLimitError';
+  }
+}
+
+/** Joins the parts with hyphens, without the characters that file systems or URIs reserve. */
+export function buildFileBaseName(parts: string[], date: CalendarDate): string {
+  return [...parts, date]
+    .join(' ')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
+    .replace(/^-/, '');
+}

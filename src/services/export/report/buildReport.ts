@@ -1,0 +1,69 @@
+import type { Database } from '@/db/database';
+import { readReportRows, readReportTotals } from '@/db/export/reportQueries';
+import type { RecordView } from '@/db/records/recordQueries';
+import type { RowByType } from '@/db/sync/rowTypes';
+import { resolvePeriod } from '@/domain/period';
+
+import { createScheduler } from '../../import/scheduler';
+import { ExportLimitError, type TaskOptions } from '../exportTask';
+import { renderReport } from './renderReport';
+import {
+  findExceededLimit,
+  type Receipt,
+  type ReportChoices,
+  type ReportContext,
+} from './reportModel';
+
+export interface ReportOptions extends TaskOptions {
+  vehicleId: string;
+  choices: ReportChoices;
+  context: ReportContext;
+  /** Returns the photo as a data URL. Rejects when it is unavailable. */
+  loadImage(photo: RowByType['photo']): Promise<string>;
+}
+
+/** Removing the notes here also keeps them out of the titles that derive from them. */
+function removeNotes(view: RecordView): RecordView {
+  return { ...view, record: { ...view.record, notes: '' } };
+}
+
+/** Returns the report as a self-contained HTML document, ready to print. */
+export async function buildReport(
+  database: Database,
+  { vehicleId, choices, context, loadImage, onProgress, signal }: ReportOptions,
+): Promise<{ html: string; missingPhotoCount: number }> {
+  const scheduler = createScheduler(signal);
+  const filter = { vehicleId, ...resolvePeriod(choices.period, context.currentDate) };
+  const { summary, records, photos, spendMinor } = await database.read(async (executor) => {
+    const totals = await readReportTotals(executor, filter);
+    if (findExceededLimit(totals, choices) !== null) {
+      throw new ExportLimitError(
+        `The report has ${totals.recordCount} records and ${totals.receiptCount} receipts.`,
+      );
+    }
+    const rows = await readReportRows(executor, filter, context.currentDate);
+    if (rows === null) throw new Error(`Vehicle ${vehicleId} does not exist.`);
+    return { ...rows, ...totals };
+  });
+
+  const receipts: Receipt[] = [];
+  for (const photo of choices.includesReceipts ? photos : []) {
+    const imageUrl = await loadImage(photo).catch(() => null);
+    receipts.push({ number: receipts.length + 1, recordId: photo.recordId, imageUrl });
+    // The last step is the printing, which reports no progress.
+    onProgress?.(receipts.length / (photos.length + 1));
+    await scheduler.yieldIfDue();
+  }
+
+  return {
+    html: renderReport({
+      ...choices,
+      ...context,
+      summary,
+      spendMinor,
+      receipts,
+      records: choices.includesNotes ? records : records.map(removeNotes),
+    }),
+    missingPhotoCount: receipts.filter(({ imageUrl }) => imageUrl === null).length,
+  };
+}

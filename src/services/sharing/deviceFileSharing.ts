@@ -1,0 +1,74 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { type FileSharing, MIME_TYPES, type SharedFileType } from './fileSharing';
+
+const ROOT_DIRECTORY_NAME = 'exports';
+const PRINT_IMAGE_QUALITY = 0.7;
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+/** The unique parent directory keeps a canceled export from writing into its successor. */
+function prepareFile(baseName: string, extension: SharedFileType | 'jpg'): File {
+  const typeDirectory = new Directory(Paths.cache, ROOT_DIRECTORY_NAME, extension);
+  deleteDirectory(typeDirectory);
+  const directory = new Directory(typeDirectory, randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, `${baseName}.${extension}`);
+}
+
+export const deviceFileSharing: FileSharing = {
+  createFile(baseName, type) {
+    const file = prepareFile(baseName, type);
+    file.create();
+    return {
+      append: (bytes) => file.write(bytes, { append: true }),
+      share: () => shareAsync(file.uri, { mimeType: MIME_TYPES[type] }),
+    };
+  },
+
+  async printPdf(baseName, html, { width, height, margin }) {
+    const file = prepareFile(baseName, 'pdf');
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      // iOS only. Android takes the margins from the document's `@page` rule.
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android only. The default follows the phone's font size.
+      textZoom: 100,
+    });
+    await new File(uri).move(file);
+    return { share: () => shareAsync(file.uri, { mimeType: MIME_TYPES.pdf }) };
+  },
+
+  async encodePrintImage(jpeg, maxSideLength) {
+    const sourceFile = prepareFile('source', 'jpg');
+    sourceFile.write(jpeg);
+    const context = ImageManipulator.manipulate(sourceFile.uri);
+    const sourceImage = await context.renderAsync();
+    const scale = Math.min(1, maxSideLength / Math.max(sourceImage.width, sourceImage.height));
+    const image = await context
+      .resize({ width: Math.max(1, Math.round(sourceImage.width * scale)) })
+      .renderAsync();
+    const { uri } = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: PRINT_IMAGE_QUALITY,
+    });
+    // The garbage collector does not see the bitmaps, which take about 20 MB for each photo.
+    [context, sourceImage, image].forEach((nativeObject) => nativeObject.release());
+
+    const scaledFile = new File(uri);
+    const base64 = await scaledFile.base64();
+    scaledFile.delete();
+    sourceFile.delete();
+    return `data:image/jpeg;base64,${base64}`;
+  },
+
+  deleteFiles: () => deleteDirectory(new Directory(Paths.cache, ROOT_DIRECTORY_NAME)),
+};
