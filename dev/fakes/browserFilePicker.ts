@@ -13,6 +13,8 @@ export const browserFilePicker: FilePicker = {
       name: file.name,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      readRange: async (offset, byteCount) =>
+        new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
     };
   },
 };

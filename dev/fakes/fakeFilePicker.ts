@@ -4,7 +4,12 @@ import type { FilePicker, PickedFile } from '@/services/import/filePicker';
 
 export function buildPickedFile(content: string | Uint8Array, name = 'log.csv'): PickedFile {
   const bytes = typeof content === 'string' ? strToU8(content) : content;
-  return { name, byteCount: bytes.length, readBytes: () => Promise.resolve(bytes) };
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: () => Promise.resolve(bytes),
+    readRange: (offset, byteCount) => Promise.resolve(bytes.subarray(offset, offset + byteCount)),
+  };
 }
 
 export interface FakeFilePicker extends FilePicker {

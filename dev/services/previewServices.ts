@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import type { AppServices } from '@/services/appServices';
 
 import { browserFilePicker } from '../fakes/browserFilePicker';
+import { browserFileSharing } from '../fakes/browserFileSharing';
 import { browserPhotoFiles, browserPhotoPicker } from '../fakes/browserPhotos';
 import { createFakeNotifier } from '../fakes/fakeNotifier';
 import { createFakeWidget } from '../fakes/fakeWidget';
@@ -15,6 +16,7 @@ export function createPreviewServices(services: AppServices): AppServices {
     backgroundScheduler: { registerDailyTask: noop },
     deviceName: 'Browser preview',
     filePicker: browserFilePicker,
+    fileSharing: browserFileSharing,
     photoFiles: browserPhotoFiles,
     photoPicker: browserPhotoPicker,
     notifier: createFakeNotifier(services.clock),

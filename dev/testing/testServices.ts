@@ -8,6 +8,7 @@ import type { Region } from '@/services/locale/region';
 import { createFakeBilling, type FakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
 import { createFakeFilePicker, type FakeFilePicker } from '../fakes/fakeFilePicker';
+import { createFakeFileSharing, type FakeFileSharing } from '../fakes/fakeFileSharing';
 import { createFakeLifecycle, type FakeLifecycle } from '../fakes/fakeLifecycle';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/fakeNetwork';
 import { createFakePhotoPicker, type FakePhotoPicker } from '../fakes/fakePhotoPicker';
@@ -42,6 +43,7 @@ export interface TestServices extends AppServices {
   billing: FakeBilling;
   clock: FakeClock;
   filePicker: FakeFilePicker;
+  fileSharing: FakeFileSharing;
   lifecycle: FakeLifecycle;
   network: FakeNetwork;
   notifier: FakeNotifier;
@@ -66,6 +68,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     clock,
     deviceName: 'Test phone',
     filePicker: createFakeFilePicker(),
+    fileSharing: createFakeFileSharing(),
     isSyncSupported: false,
     keyValueStore: createMemoryKeyValueStore(),
     lifecycle: createFakeLifecycle(),

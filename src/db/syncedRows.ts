@@ -27,7 +27,10 @@ export type Stored<Value> = Value & { revision: string };
  */
 export type Edit<Value> = Value & { revision?: string };
 
-export type RowEdit<Row extends SyncedRow> = Edit<Omit<Row, keyof SyncedRow> & { id: string }>;
+/** `createdAt` applies to a new row only, and defaults to the start of the transaction. */
+export type RowEdit<Row extends SyncedRow> = Edit<
+  Omit<Row, keyof SyncedRow> & { id: string; createdAt?: Timestamp }
+>;
 
 type TextColumn<IsNotNull extends boolean> = AnySQLiteColumn<{ data: string; notNull: IsNotNull }>;
 
@@ -83,7 +86,7 @@ export async function saveRows<Row extends SyncedRow>(
 
   const changes = edits.map((edit) => {
     const storedRow = storedRowsById.get(edit.id);
-    const createdAt = storedRow?.createdAt ?? transaction.startedAt;
+    const createdAt = storedRow?.createdAt ?? edit.createdAt ?? transaction.startedAt;
     return {
       row: { ...edit, createdAt, deletedAt: null } as Row,
       baseRevision: edit.revision ?? storedRow?.revision ?? null,

@@ -13,6 +13,8 @@ function getFormatter(locale: string, currency: string): Formatter {
   return formatter;
 }
 
-export function useFormatter(): Formatter {
-  return getFormatter(useLocale(), useCurrency());
+/** Formats amounts in the account's currency unless `currency` is given. */
+export function useFormatter(currency?: string): Formatter {
+  const accountCurrency = useCurrency();
+  return getFormatter(useLocale(), currency ?? accountCurrency);
 }

@@ -7,6 +7,7 @@ import { normalizeNumberText } from '@/domain/numberText';
 export interface MoneyFormatter {
   /** `$` */
   currencySymbol: string;
+  hasDecimalComma: boolean;
   /** `$1,662.13`, or `¥4,500` in a currency without minor units. */
   formatMoney(amountMinor: number): string;
   /** `$600`, `$1.5k` or `$25M`, for chart axes. */
@@ -75,6 +76,7 @@ export function createMoneyFormatter(locale: string, currency: string): MoneyFor
 
   return {
     currencySymbol: normalizeNumberText(getCurrencyFormat(0).format(0)).replace('0', '').trim(),
+    hasDecimalComma,
     formatMoney: (amountMinor) =>
       formatMajorUnits(convertToMajorUnits(amountMinor), hasMinorUnits ? AMOUNT_DECIMAL_COUNT : 0),
     formatCompactMoney,

@@ -12,6 +12,7 @@ import type { Network } from './network/network';
 import type { PhotoFiles } from './photos/photoFiles';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { Notifier } from './reminders/notifier';
+import type { FileSharing } from './sharing/fileSharing';
 import type { KeyValueStore } from './storage/keyValueStore';
 import type { WebSocketClass } from './sync/syncSocket';
 import type { Widget } from './widget/widget';
@@ -26,6 +27,7 @@ export interface AppServices {
   /** Identifies this phone in the account's list of sessions. */
   deviceName: string;
   filePicker: FilePicker;
+  fileSharing: FileSharing;
   /** False for a server without `/sync`, which keeps backup paused. */
   isSyncSupported: boolean;
   keyValueStore: KeyValueStore;

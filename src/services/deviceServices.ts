@@ -16,6 +16,7 @@ import { deviceNetwork } from './network/deviceNetwork';
 import { devicePhotoFiles } from './photos/devicePhotoFiles';
 import { devicePhotoPicker } from './photos/devicePhotoPicker';
 import { deviceNotifier } from './reminders/deviceNotifier';
+import { deviceFileSharing } from './sharing/deviceFileSharing';
 import { deviceWebSocketClass } from './sync/deviceWebSocket';
 import { deviceWidget } from './widget/deviceWidget';
 
@@ -33,6 +34,7 @@ export function createDeviceServices(
     clock: deviceClock,
     deviceName: modelName ?? '',
     filePicker: deviceFilePicker,
+    fileSharing: deviceFileSharing,
     isSyncSupported: true,
     keyValueStore: AsyncStorage,
     lifecycle: deviceLifecycle,

@@ -12,7 +12,7 @@ import { FileStatus } from './FileStatus';
 import { PreviewStep } from './PreviewStep';
 import { ZipEntryStep } from './ZipEntryStep';
 
-interface FileImportProps {
+export interface FileImportProps {
   /** Another file needs another `key`. */
   file: PickedFile;
   onImported: (outcome: ImportOutcome) => void;

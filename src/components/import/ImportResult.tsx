@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { type Action, Button, EmptyState, Screen, useAnnouncement } from '@/components/ui';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import type { ImportOutcome } from '@/hooks/import/useImportWrite';
-import { NEW_VEHICLE } from '@/services/import/plan/planTypes';
 
 import { UndoImportSheet } from './UndoImportSheet';
 
@@ -16,17 +15,14 @@ interface ImportResultProps {
 }
 
 export function ImportResult({
-  outcome: { batch, plan },
+  outcome: { batch, vehicles, hasGuessedDetails },
   onPickFile,
   onUndone,
 }: ImportResultProps): ReactElement {
   const { t } = useTranslation();
   const { formatContent } = useImportPhrases();
   const [isUndoVisible, setIsUndoVisible] = useState(false);
-  const vehiclePlans = plan.vehicles.filter(({ isAffected }) => isAffected);
-  const onlyVehicle = vehiclePlans.length === 1 ? vehiclePlans[0]?.vehicle : undefined;
-  const hasGuessedDetails =
-    plan.format !== 'odoledger' && vehiclePlans.some(({ target }) => target === NEW_VEHICLE);
+  const onlyVehicle = vehicles.length === 1 ? vehicles[0] : undefined;
   const summary = t('import.result.message', { content: formatContent(batch) });
   useAnnouncement(summary);
 

@@ -28,7 +28,7 @@ function getEmptyReason({
   return hasReason('typeNotSelected', 'vehicleNotSelected') ? 'unselected' : 'unusable';
 }
 
-function SummaryNote({ icon, text }: { icon: IconName; text: string }): ReactElement {
+export function SummaryNote({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <View style={styles.note}>
       <Icon name={icon} size={18} />
@@ -39,21 +39,37 @@ function SummaryNote({ icon, text }: { icon: IconName; text: string }): ReactEle
   );
 }
 
-function ImportFigures({ plan }: { plan: ImportPlan }): ReactElement {
+export function FileHeading({
+  fileName,
+  formatName,
+}: {
+  fileName: string;
+  formatName: string;
+}): ReactElement {
+  return (
+    <View style={styles.file}>
+      <Text variant="secondary" weight="medium" numberOfLines={1} style={styles.flexibleText}>
+        {fileName}
+      </Text>
+      <Badge tone="primary" label={formatName} />
+    </View>
+  );
+}
+
+interface ImportTotalProps {
+  plan: Pick<ImportPlan, 'totalMinor' | 'firstDate' | 'lastDate'>;
+  /** Defaults to the account's. */
+  currency?: string;
+}
+
+export function ImportTotal({ plan, currency }: ImportTotalProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatInteger, formatMoney } = useFormatter();
-  const { getCountValues } = useImportPhrases();
+  const { formatDate, formatMoney } = useFormatter(currency);
   const { firstDate, lastDate } = plan;
   const dateRange =
     firstDate && lastDate
       ? [...new Set([firstDate, lastDate])].map(formatDate).join(' – ')
       : undefined;
-  const notes = [
-    { key: 'healthNote', icon: 'pulse-outline', count: plan.linkedRecordCount },
-    { key: 'fuelNote', icon: 'speedometer-outline', count: plan.fuelReadingCount },
-    { key: 'previousOwnerNote', icon: 'person-outline', count: plan.previousOwnerRecordCount },
-  ] as const;
-
   return (
     <>
       <Stat
@@ -63,6 +79,23 @@ function ImportFigures({ plan }: { plan: ImportPlan }): ReactElement {
         caption={dateRange}
       />
       <Divider />
+    </>
+  );
+}
+
+function ImportFigures({ plan }: { plan: ImportPlan }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatter();
+  const { getCountValues } = useImportPhrases();
+  const notes = [
+    { key: 'healthNote', icon: 'pulse-outline', count: plan.linkedRecordCount },
+    { key: 'fuelNote', icon: 'speedometer-outline', count: plan.fuelReadingCount },
+    { key: 'previousOwnerNote', icon: 'person-outline', count: plan.previousOwnerRecordCount },
+  ] as const;
+
+  return (
+    <>
+      <ImportTotal plan={plan} />
       <StatRow>
         <Stat label={t('import.preview.records')} value={formatInteger(plan.recordCount)} />
         <Stat label={t('import.preview.readings')} value={formatInteger(plan.readingCount)} />
@@ -85,12 +118,7 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <View style={styles.file}>
-        <Text variant="secondary" weight="medium" numberOfLines={1} style={styles.flexibleText}>
-          {plan.fileName}
-        </Text>
-        <Badge tone="primary" label={t(`import.formats.${plan.format}`)} />
-      </View>
+      <FileHeading fileName={plan.fileName} formatName={t(`import.formats.${plan.format}`)} />
       {plan.recordCount + plan.readingCount > 0 ? (
         <ImportFigures plan={plan} />
       ) : (

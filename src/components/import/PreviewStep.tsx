@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Text } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { useImportPlan } from '@/hooks/import/useImportQueries';
 import { type ImportOutcome, useImportWrite } from '@/hooks/import/useImportWrite';
 import { useCurrency } from '@/hooks/useCurrency';
+import { NEW_VEHICLE } from '@/services/import/plan/planTypes';
 import type { ImportSource } from '@/services/import/readImportFile';
+import { writeImport } from '@/services/import/writeImport';
 import { spacing } from '@/theme';
 
 import type { ChoiceProps } from './choiceProps';
@@ -37,6 +40,7 @@ export function PreviewStep({
   onBack,
 }: PreviewStepProps): ReactElement {
   const { t } = useTranslation();
+  const { database } = useAccount();
   const currency = useCurrency();
   const { formatMainContent } = useImportPhrases();
   const write = useImportWrite(onImported);
@@ -47,11 +51,19 @@ export function PreviewStep({
   if (plan === undefined || error)
     return <FileStatus error={error} onBack={onBack} onPickFile={onPickFile} />;
 
+  const vehiclePlans = plan.vehicles.filter(({ isAffected }) => isAffected);
+  const startImport = (): void =>
+    write.start(async (options) => ({
+      batch: await database.write((transaction) => writeImport(transaction, plan, options)),
+      vehicles: vehiclePlans.map(({ vehicle }) => vehicle),
+      hasGuessedDetails:
+        plan.format !== 'odoledger' && vehiclePlans.some(({ target }) => target === NEW_VEHICLE),
+    }));
   const choiceProps = { plan, choices, onChange };
   const openQuestionCount = countOpenQuestions(choiceProps);
   const importFooter = (
     <>
-      {write.hasFailed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {write.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
       {openQuestionCount > 0 && (
         <Text variant="secondary" tone="subtle" align="center">
           {t('import.preview.answerFirst', { count: openQuestionCount })}
@@ -61,7 +73,7 @@ export function PreviewStep({
         label={t('import.preview.submit', { content: formatMainContent(plan) })}
         disabled={openQuestionCount > 0}
         isLoading={isFetching}
-        onPress={() => write.start(plan)}
+        onPress={startImport}
       />
     </>
   );

@@ -16,6 +16,13 @@ export function DataSection(): ReactElement {
           subtitle={t('import.settings.subtitle')}
           onPress={() => router.push('/import')}
         />
+        <ListRow
+          hasChevron
+          icon="share-outline"
+          title={t('export.settings.title')}
+          subtitle={t('export.settings.subtitle')}
+          onPress={() => router.push('/export')}
+        />
       </ListGroup>
     </Section>
   );

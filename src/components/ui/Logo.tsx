@@ -3,10 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
-
-/** The stroke of assets/source/mark.svg: a dial above the lines of a ledger. */
-const MARK_PATH =
-  'M14 32a18 18 0 0 1 36 0M32 31l6-8M30.5 31a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0M14 41.5h36M14 50h21';
+import { MARK_PATH } from '@/theme/mark';
 
 export function Logo({ size = 28 }: { size?: number }): ReactElement {
   const { colors } = useTheme();

@@ -38,6 +38,11 @@ export function VehicleMenu({ vehicle }: { vehicle: Stored<Vehicle> }): ReactEle
       icon: 'git-commit-outline',
       onPress: () => router.push(`/vehicles/${vehicle.id}/parts`),
     },
+    {
+      label: t('export.report.title'),
+      icon: 'document-text-outline',
+      onPress: () => router.push(`/vehicles/${vehicle.id}/report`),
+    },
     vehicle.soldDate === null
       ? {
           label: t('vehicle.menu.markSold'),

@@ -9,7 +9,6 @@ import { matchDateRange } from '../records/historyFilter';
 import { readHistoryTotals } from '../records/historyQueries';
 import { listRecordViews, NEWEST_FIRST, type RecordView } from '../records/recordQueries';
 import { photos, serviceRecords } from '../schema';
-import type { RowByType } from '../sync/rowTypes';
 import { NO_LIMIT } from '../syncedRows';
 
 export interface ReportFilter extends DateRange {
@@ -27,7 +26,7 @@ export interface ReportRows {
   /** Newest first. */
   records: RecordView[];
   /** In the order of `records`. */
-  photos: RowByType['photo'][];
+  photos: { id: string; recordId: string }[];
 }
 
 function matchRecords(filter: ReportFilter): SQL | undefined {
@@ -38,7 +37,10 @@ function matchRecords(filter: ReportFilter): SQL | undefined {
   );
 }
 
-const IS_LIVE_PHOTO_OF_RECORD = and(eq(photos.recordId, serviceRecords.id), isNull(photos.deletedAt));
+const IS_LIVE_PHOTO_OF_RECORD = and(
+  eq(photos.recordId, serviceRecords.id),
+  isNull(photos.deletedAt),
+);
 
 export async function readReportTotals(
   executor: Executor,
@@ -64,7 +66,7 @@ export async function readReportRows(
 
   const condition = matchRecords(filter);
   const photoRows = await executor
-    .select({ photo: photos })
+    .select({ id: photos.id, recordId: photos.recordId })
     .from(serviceRecords)
     .innerJoin(photos, IS_LIVE_PHOTO_OF_RECORD)
     .where(condition)
@@ -72,6 +74,6 @@ export async function readReportRows(
   return {
     summary,
     records: await listRecordViews(executor, { condition, limit: NO_LIMIT }),
-    photos: photoRows.map(({ photo }) => photo),
+    photos: photoRows,
   };
 }

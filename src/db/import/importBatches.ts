@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
 
+import { photoAggregate } from '../aggregates';
 import { isAnyOf } from '../bulk';
 import type { Executor, Transaction } from '../database';
 import { deleteHealthItems } from '../health/healthItemWrites';
@@ -10,12 +11,14 @@ import {
   importBatches,
   importBatchPages,
   odometerReadings,
+  photos,
   type PurchaseChange,
   recordItems,
   serviceRecords,
   type SyncedRowType,
   vehicles,
 } from '../schema';
+import { deleteRows } from '../syncedRows';
 import { findVehicle } from '../vehicles/vehicleQueries';
 import { deleteVehicles, saveVehicles } from '../vehicles/vehicleWrites';
 
@@ -131,6 +134,9 @@ async function restorePurchase(
 
 /** Deletes what the import created, through the ordinary write paths, so that the undo syncs. */
 export async function undoImportBatch(transaction: Transaction, batch: ImportBatch): Promise<void> {
+  for (const photoIds of await listIdPages(transaction, batch.id, 'photo')) {
+    await deleteRows(transaction, photoAggregate, isAnyOf(photos.id, photoIds));
+  }
   for (const recordIds of await listIdPages(transaction, batch.id, 'serviceRecord')) {
     await deleteRecords(transaction, recordIds);
   }

@@ -1,5 +1,7 @@
 import { and, eq, isNotNull, max, or } from 'drizzle-orm';
 
+import type { Timestamp } from '@/domain/model';
+
 import { photoAggregate } from '../aggregates';
 import { isAnyOf, upsertRows } from '../bulk';
 import type { Transaction } from '../database';
@@ -17,7 +19,7 @@ export interface PhotoChanges {
 /** Saves photos whose files are staged, and queues their uploads. A live photo keeps its row. */
 export async function attachPhotos(
   transaction: Transaction,
-  references: PhotoReference[],
+  references: (PhotoReference & { createdAt?: Timestamp })[],
 ): Promise<void> {
   if (references.length === 0) return;
   const photoIds = references.map(({ id }) => id);
@@ -25,7 +27,13 @@ export async function attachPhotos(
   const liveIds = new Set(livePhotos.map(({ id }) => id));
   const newRows = references
     .filter(({ id }) => !liveIds.has(id))
-    .map(({ id, recordId, position }) => ({ id, recordId, position, remoteKey: null }));
+    .map(({ id, recordId, position, createdAt }) => ({
+      id,
+      recordId,
+      position,
+      createdAt,
+      remoteKey: null,
+    }));
 
   await saveRows(transaction, photoAggregate, newRows);
   await upsertRows(

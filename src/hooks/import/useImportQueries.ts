@@ -18,7 +18,11 @@ import { useFormatter } from '../useFormatter';
 import { useSetting } from '../useSetting';
 
 /** A result can hold 200,000 rows, so it is neither compared with the last one nor kept unused. */
-const LARGE_RESULT_OPTIONS = { gcTime: 0, staleTime: Infinity, structuralSharing: false } as const;
+export const LARGE_RESULT_OPTIONS = {
+  gcTime: 0,
+  staleTime: Infinity,
+  structuralSharing: false,
+} as const;
 
 /** `file` must stay the same while the component is mounted. */
 export function useImportSource(

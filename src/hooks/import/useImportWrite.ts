@@ -1,59 +1,33 @@
-import { useRef, useState } from 'react';
+import { noop } from 'es-toolkit';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import type { ImportBatch } from '@/db/import/importBatches';
-import type { ImportPlan } from '@/services/import/plan/planTypes';
-import { writeImport } from '@/services/import/writeImport';
+import type { Vehicle } from '@/domain/model';
+import type { TaskOptions } from '@/services/export/exportTask';
 
-import { useFormSave } from '../form/useFormSave';
+import { type Task, useTask } from '../useTask';
 
 export interface ImportOutcome {
   batch: ImportBatch;
-  plan: ImportPlan;
+  /** The vehicles that the import created or added to. */
+  vehicles: Pick<Vehicle, 'id' | 'name'>[];
+  /** Whether a vehicle was created from a file that does not name its powertrain. */
+  hasGuessedDetails: boolean;
 }
 
-interface ImportWrite {
-  start: (plan: ImportPlan) => void;
-  /** Rolls the running import back. */
-  cancel: () => void;
-  /** From 0 to 1 while the import is running, otherwise null. */
-  progress: number | null;
-  hasFailed: boolean;
+/** `cancel` rolls the running import back. */
+interface ImportWrite extends Omit<Task, 'start'> {
+  start(write: (options: TaskOptions) => Promise<ImportOutcome>): void;
 }
-
-const PROGRESS_STEP_COUNT = 100;
 
 export function useImportWrite(onImported: (outcome: ImportOutcome) => void): ImportWrite {
-  const [progress, setProgress] = useState(0);
-  const [isCanceled, setIsCanceled] = useState(false);
-  const abortController = useRef<AbortController>(null);
-  const writtenBatch = useRef<ImportBatch>(null);
-
-  const { save, isSaving, error } = useFormSave<ImportPlan>({
-    async write(transaction, plan) {
-      writtenBatch.current = await writeImport(transaction, plan, {
-        signal: abortController.current?.signal,
-        // Whole steps limit the number of renders.
-        onProgress: (fraction) =>
-          setProgress(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
-      });
-    },
-    onSaved(plan) {
-      if (writtenBatch.current) onImported({ batch: writtenBatch.current, plan });
-    },
-  });
-
+  const task = useTask();
   return {
-    start(plan) {
-      abortController.current = new AbortController();
-      setProgress(0);
-      setIsCanceled(false);
-      void save(plan);
-    },
-    cancel() {
-      abortController.current?.abort();
-      setIsCanceled(true);
-    },
-    progress: isSaving ? progress : null,
-    hasFailed: error !== null && !isCanceled,
+    ...task,
+    start: (write) =>
+      task.start(async (options) => {
+        onImported(await write(options));
+        notificationAsync(NotificationFeedbackType.Success).catch(noop);
+      }),
   };
 }

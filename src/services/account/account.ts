@@ -51,6 +51,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
 /** Deletes the files of an account that is not open. */
 export async function eraseAccountData(services: AppServices, storageId: string): Promise<void> {
+  services.fileSharing.deleteFiles();
   await services.photoFiles.getDirectory(storageId).deleteDirectory();
   await services.sqliteFiles.delete(getDatabaseFileName(storageId));
 }

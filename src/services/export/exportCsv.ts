@@ -9,6 +9,7 @@ import { convertFromMeters } from '@/domain/distance';
 import { isStandardItemKey, type Vehicle } from '@/domain/model';
 import type { DateRange } from '@/domain/period';
 
+import { createScheduler, type Scheduler } from '../import/scheduler';
 import type { DecimalMark } from '../import/values/numbers';
 import {
   CSV_COLUMNS,
@@ -29,6 +30,9 @@ export interface CsvExportOptions {
   decimalMark: DecimalMark;
   /** Receives the file piece by piece, to be stored as UTF-8. */
   appendText(text: string): void | Promise<void>;
+  /** Receives the number of records in each piece. */
+  onRecordsWritten?(recordCount: number): void;
+  signal?: AbortSignal;
 }
 
 export interface CsvExportCounts {
@@ -105,6 +109,7 @@ async function exportVehicle(
   database: Database,
   vehicle: Vehicle,
   options: CsvExportOptions,
+  scheduler: Scheduler,
 ): Promise<CsvExportCounts> {
   const filter = { ...options.range, vehicleId: vehicle.id };
   const counts = { recordCount: 0, readingCount: 0 };
@@ -113,6 +118,7 @@ async function exportVehicle(
     const vehicleCells = { vehicle: vehicle.name, unit: vehicle.unit, vehicleId: vehicle.id };
     const completeRows = rows.map((row) => ({ ...row, ...vehicleCells }));
     await options.appendText(formatRows(completeRows, options.decimalMark));
+    await scheduler.yieldIfDue();
   }
 
   await appendRows([buildVehicleRow(vehicle)]);
@@ -122,6 +128,7 @@ async function exportVehicle(
     const page = await database.read((executor) => readHistoryPage(executor, filter, request));
     await appendRows(page.records.map((view) => buildRecordRow(view, options)));
     counts.recordCount += page.records.length;
+    options.onRecordsWritten?.(page.records.length);
     request = page.olderPage;
   } while (request !== null);
 
@@ -145,10 +152,16 @@ export async function exportCsv(
   const { vehicleId, decimalMark } = options;
   await options.appendText(BYTE_ORDER_MARK + formatRows([CSV_COLUMNS], decimalMark));
 
+  const scheduler = createScheduler(options.signal);
   const totals = { recordCount: 0, readingCount: 0 };
   for (const vehicle of await database.read(listVehicles)) {
     if (vehicleId !== undefined && vehicle.id !== vehicleId) continue;
-    const { recordCount, readingCount } = await exportVehicle(database, vehicle, options);
+    const { recordCount, readingCount } = await exportVehicle(
+      database,
+      vehicle,
+      options,
+      scheduler,
+    );
     totals.recordCount += recordCount;
     totals.readingCount += readingCount;
   }

@@ -1,15 +1,12 @@
-import type { RowByType } from '@/db/sync/rowTypes';
 import type { CalendarDate } from '@/domain/model';
 
 /** The controls of a long export or import. */
 export interface TaskOptions {
   /** Receives the finished share of the work, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** Aborting rejects, which rolls an import back. */
   signal?: AbortSignal;
 }
-
-/** Returns a photo's JPEG, downloading it if necessary. Rejects when it is unavailable. */
-export type ReadPhoto = (photo: RowByType['photo']) => Promise<Uint8Array>;
 
 /** The export would exceed a stated limit. */
 export class ExportLimitError extends Error {

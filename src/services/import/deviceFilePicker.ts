@@ -1,7 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { FilePicker } from './filePicker';
+
+async function readRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
 
 export const deviceFilePicker: FilePicker = {
   async pickFile() {
@@ -11,6 +21,11 @@ export const deviceFilePicker: FilePicker = {
     if (asset === undefined) return null;
 
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      byteCount: file.size,
+      readBytes: () => file.bytes(),
+      readRange: (offset, byteCount) => readRange(file, offset, byteCount),
+    };
   },
 };

@@ -16,7 +16,10 @@ export type ImportRefusal =
         | 'workbook'
         | 'notText'
         | 'damagedZip'
-        | 'noTableInZip';
+        | 'noTableInZip'
+        | 'damagedArchive'
+        | 'newerArchive'
+        | 'archiveTooLarge';
     }
   | { code: 'severalTables'; entryNames: string[] }
   | { code: 'unclosedQuote'; rowNumber: number };

@@ -25,10 +25,13 @@ export interface ImportSource {
   separators: Separator[];
 }
 
+/** A table is small enough to be read whole. */
+type TableFile = Omit<PickedFile, 'readRange'>;
+
 type ParsedTable = Pick<ImportSource, 'rows' | 'separators'>;
 
 async function readText(
-  file: PickedFile,
+  file: TableFile,
   entryName: string | undefined,
   scheduler: Scheduler,
 ): Promise<string> {
@@ -63,7 +66,7 @@ function isWrappedInOneColumn(rows: Row[]): boolean {
 
 /** The entry point of every import. Throws an `ImportError` for a file that cannot be read. */
 export async function readImportFile(
-  file: PickedFile,
+  file: TableFile,
   { entryName, separator, signal }: ReadOptions = {},
 ): Promise<ImportSource> {
   const scheduler = createScheduler(signal);

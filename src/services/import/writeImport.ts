@@ -9,6 +9,7 @@ import { findVehicle } from '@/db/vehicles/vehicleQueries';
 import { createVehicles, saveVehicles } from '@/db/vehicles/vehicleWrites';
 import type { ServiceRecord } from '@/domain/model';
 
+import type { TaskOptions } from '../export/exportTask';
 import { prepareCustomItems } from './customItemLinks';
 import { deriveRowId } from './plan/identity';
 import { type ImportPlan, NEW_VEHICLE, type VehiclePlan } from './plan/planTypes';
@@ -18,13 +19,6 @@ import { createScheduler } from './scheduler';
 const ROWS_PER_WRITE = 500;
 
 const PURCHASE_FIELDS = ['purchaseDate', 'purchaseOdometer'] as const;
-
-export interface WriteOptions {
-  /** Receives the written share of the rows, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-  /** Aborting rejects, which rolls the transaction back. */
-  signal?: AbortSignal;
-}
 
 /** Reads the vehicle again, so that an edit since the preview is not overwritten. */
 async function movePurchase(
@@ -97,7 +91,7 @@ async function writeEntries(
 export async function writeImport(
   transaction: Transaction,
   plan: ImportPlan,
-  { onProgress, signal }: WriteOptions = {},
+  { onProgress, signal }: TaskOptions = {},
 ): Promise<ImportBatch> {
   const scheduler = createScheduler(signal);
   const batchId = transaction.createUuid();

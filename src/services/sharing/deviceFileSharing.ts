@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { convertToJpeg } from '../photos/deviceImageConversion';
 import { type FileSharing, MIME_TYPES, type SharedFileType } from './fileSharing';
 
 const ROOT_DIRECTORY_NAME = 'exports';
-const PRINT_IMAGE_QUALITY = 0.7;
 
 function deleteDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
@@ -50,20 +49,7 @@ export const deviceFileSharing: FileSharing = {
   async encodePrintImage(jpeg, maxSideLength) {
     const sourceFile = prepareFile('source', 'jpg');
     sourceFile.write(jpeg);
-    const context = ImageManipulator.manipulate(sourceFile.uri);
-    const sourceImage = await context.renderAsync();
-    const scale = Math.min(1, maxSideLength / Math.max(sourceImage.width, sourceImage.height));
-    const image = await context
-      .resize({ width: Math.max(1, Math.round(sourceImage.width * scale)) })
-      .renderAsync();
-    const { uri } = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: PRINT_IMAGE_QUALITY,
-    });
-    // The garbage collector does not see the bitmaps, which take about 20 MB for each photo.
-    [context, sourceImage, image].forEach((nativeObject) => nativeObject.release());
-
-    const scaledFile = new File(uri);
+    const scaledFile = new File(await convertToJpeg(sourceFile.uri, maxSideLength));
     const base64 = await scaledFile.base64();
     scaledFile.delete();
     sourceFile.delete();

@@ -80,7 +80,7 @@ export const exportText: Translation<'export'> = {
     nextService: 'Fällig',
     interval: 'Intervall',
     healthNote:
-      'Der Status ist aus dem Serviceheft errechnet und ersetzt keine Untersuchung. Allgemeine Richtwerte sind übliche Intervalle, nicht die des Herstellers. Herstellerangaben wurden selbst eingetragen.',
+      'Der Status ist aus dem Serviceheft errechnet und ersetzt keine Untersuchung. Allgemeine Richtwerte sind übliche Intervalle, nicht die des Herstellers. Ein Herstellerplan wurde selbst eingetragen.',
     history: 'Serviceverlauf',
     work: 'Arbeiten',
     yearTotal: 'Summe {{year}}',

@@ -48,7 +48,8 @@ export const importText: Translation<'import'> = {
     acar: 'Exportiere deine Einträge als CSV. Eine Vollsicherung (.abp) ist nicht lesbar.',
     lubeLogger: 'Exportiere jede Eintragsart als CSV und importiere sie nacheinander.',
     roadTrip: 'Exportiere ein Fahrzeug als CSV-Datei.',
-    odoledger: 'Nimm eine Datei aus dem Export in den Einstellungen.',
+    odoledger:
+      'Nimm ein komplettes Archiv oder eine CSV-Datei aus dem Export in den Einstellungen. Die Größengrenze gilt nur für CSV.',
   },
   refusal: {
     title: 'Diese Datei lässt sich nicht importieren',
@@ -70,6 +71,12 @@ export const importText: Translation<'import'> = {
       'Die Zip-Datei enthält keine CSV-Datei. Exportiere deine Einträge aus der anderen App als CSV.',
     unclosedQuote:
       'Ein Anführungszeichen in Zeile {{rowNumber}} wird nie geschlossen, daher lassen sich die folgenden Zeilen nicht trennen. Entferne es und wähle die Datei erneut.',
+    damagedArchive:
+      'Das Archiv ist beschädigt oder unvollständig, daher wurde nichts hinzugefügt. Kopiere es noch einmal auf dieses Handy oder exportiere ein neues.',
+    newerArchive:
+      'Dieses Archiv stammt aus einer neueren Version von Odoledger. Aktualisiere die App, um es zu importieren.',
+    archiveTooLarge:
+      'Das Archiv enthält mehr, als die App importieren kann. Exportiere die Fahrzeuge einzeln und importiere jedes Archiv.',
     unreadable:
       'Die Datei ließ sich nicht lesen. Liegt sie in einer Cloud, lade sie zuerst herunter.',
   },

@@ -45,7 +45,8 @@ export const importText = {
     acar: 'Export your records as CSV. A full backup (.abp) cannot be read.',
     lubeLogger: 'Export each kind of record as CSV, and import them one by one.',
     roadTrip: 'Export a vehicle as a CSV file.',
-    odoledger: 'Use a file from Export in Settings.',
+    odoledger:
+      'Use a full archive or a CSV file from Export in Settings. The size limit is for CSV only.',
   },
   refusal: {
     title: 'This file cannot be imported',
@@ -65,6 +66,12 @@ export const importText = {
     noTableInZip: 'The zip file holds no CSV file. Export your records from the other app as CSV.',
     unclosedQuote:
       'A quotation mark in row {{rowNumber}} is never closed, so the rows after it cannot be told apart. Remove it and choose the file again.',
+    damagedArchive:
+      'The archive is damaged or incomplete, so nothing was added. Copy it to this phone again, or export a new one.',
+    newerArchive:
+      'This archive comes from a newer version of Odoledger. Update the app to import it.',
+    archiveTooLarge:
+      'The archive holds more than the app can import. Export one vehicle at a time, and import each archive.',
     unreadable: 'The file could not be read. If it is in cloud storage, download it first.',
   },
   zip: {

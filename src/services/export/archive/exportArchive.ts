@@ -3,11 +3,10 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { Database } from '@/db/database';
 import { ARCHIVE_ROW_TYPES, countArchiveRows, forEachRowPage } from '@/db/export/archiveRows';
-import type { RowByType } from '@/db/sync/rowTypes';
 import type { Timestamp } from '@/domain/model';
 
 import { createScheduler } from '../../import/scheduler';
-import { ExportLimitError, type ReadPhoto, type TaskOptions } from '../exportTask';
+import { ExportLimitError, type TaskOptions } from '../exportTask';
 import {
   ARCHIVE_VERSION,
   countPages,
@@ -29,7 +28,8 @@ export interface ArchiveExportOptions extends TaskOptions {
   vehicleId?: string;
   currency: string;
   exportedAt: Timestamp;
-  readPhoto: ReadPhoto;
+  /** Resolves to null or rejects when the photo is unavailable. */
+  readPhoto(photoId: string): Promise<Uint8Array | null>;
   /** Receives the zip file piece by piece. */
   appendBytes(bytes: Uint8Array): void;
 }
@@ -86,7 +86,7 @@ export async function exportArchive(
 ): Promise<{ missingPhotoCount: number }> {
   const scheduler = createScheduler(options.signal);
   const writer = createZipWriter(options.appendBytes);
-  const photos: RowByType['photo'][] = [];
+  const photoIds: string[] = [];
   let totalWork = 0;
   let finishedWork = 0;
 
@@ -115,18 +115,17 @@ export async function exportArchive(
     for (const type of ARCHIVE_ROW_TYPES) {
       await forEachRowPage(executor, { type, vehicleId }, (rows, pageIndex) => {
         writer.addJson(getPageName(type, pageIndex), rows.map(toArchiveRow));
-        const photoRows = rows.filter((row) => 'recordId' in row);
-        photos.push(...photoRows);
-        return reportWork(rows.length - photoRows.length);
+        if (type === 'photo') photoIds.push(...rows.map(({ id }) => id));
+        return reportWork(type === 'photo' ? 0 : rows.length);
       });
     }
   });
 
   const missingPhotoIds: string[] = [];
-  for (const photo of photos) {
-    const jpeg = await readPhoto(photo).catch(() => null);
-    if (jpeg === null) missingPhotoIds.push(photo.id);
-    else writer.addUncompressed(getPhotoName(photo.id), jpeg);
+  for (const photoId of photoIds) {
+    const jpeg = await readPhoto(photoId).catch(() => null);
+    if (jpeg === null) missingPhotoIds.push(photoId);
+    else writer.addUncompressed(getPhotoName(photoId), jpeg);
     await reportWork(ROWS_PER_PHOTO);
   }
   writer.addJson(MISSING_PHOTOS_NAME, missingPhotoIds);

@@ -22,6 +22,7 @@ export interface ArchivePlan {
   archive: Archive;
   vehicles: ArchiveVehicle[];
   addedCounts: ArchiveRowCounts;
+  addedPhotos: ArchiveRow<'photo'>[];
   totalMinor: number;
   firstDate: CalendarDate | null;
   lastDate: CalendarDate | null;
@@ -50,6 +51,7 @@ export async function planArchiveImport(
   const plan: Omit<ArchivePlan, 'vehicles'> = {
     archive,
     addedCounts: { vehicle: 0, healthItem: 0, odometerReading: 0, serviceRecord: 0, photo: 0 },
+    addedPhotos: [],
     totalMinor: 0,
     firstDate: null,
     lastDate: null,
@@ -108,7 +110,7 @@ export async function planArchiveImport(
       checkParent(recordId, 'serviceRecord');
       archive.checkPhoto(id);
     }
-    await planRows('photo', availableRows);
+    plan.addedPhotos.push(...(await planRows('photo', availableRows)));
   });
 
   return { ...plan, vehicles: [...vehiclesById.values()] };

@@ -93,7 +93,7 @@ export async function readZipDirectory(file: PickedFile): Promise<ZipEntry[]> {
 
   const { bytes, getUint16, getUint32 } = await readFields(file, offset, size);
   const entries: ZipEntry[] = [];
-  for (let start = 0; entries.length < entryCount; ) {
+  for (let start = 0; entries.length < entryCount;) {
     const nameStart = start + DIRECTORY_HEADER.size;
     if (nameStart > size || getUint32(start) !== DIRECTORY_HEADER.signature) {
       throw createDamageError(`Directory entry ${entries.length} is malformed.`);

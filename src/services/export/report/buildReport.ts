@@ -1,7 +1,6 @@
 import type { Database } from '@/db/database';
 import { readReportRows, readReportTotals } from '@/db/export/reportQueries';
 import type { RecordView } from '@/db/records/recordQueries';
-import type { RowByType } from '@/db/sync/rowTypes';
 import { resolvePeriod } from '@/domain/period';
 
 import { createScheduler } from '../../import/scheduler';
@@ -18,8 +17,8 @@ export interface ReportOptions extends TaskOptions {
   vehicleId: string;
   choices: ReportChoices;
   context: ReportContext;
-  /** Returns the photo as a data URL. Rejects when it is unavailable. */
-  loadImage(photo: RowByType['photo']): Promise<string>;
+  /** Returns a data URL. Resolves to null or rejects when the photo is unavailable. */
+  loadImage(photoId: string): Promise<string | null>;
 }
 
 /** Removing the notes here also keeps them out of the titles that derive from them. */
@@ -48,7 +47,7 @@ export async function buildReport(
 
   const receipts: Receipt[] = [];
   for (const photo of choices.includesReceipts ? photos : []) {
-    const imageUrl = await loadImage(photo).catch(() => null);
+    const imageUrl = await loadImage(photo.id).catch(() => null);
     receipts.push({ number: receipts.length + 1, recordId: photo.recordId, imageUrl });
     // The last step is the printing, which reports no progress.
     onProgress?.(receipts.length / (photos.length + 1));

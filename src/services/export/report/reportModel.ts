@@ -8,8 +8,8 @@ import type { Formatter } from '@/i18n/formatter';
 import type { PageLayout } from '../../sharing/fileSharing';
 
 /** The document and its images are held in memory, by the app and by the printing web view. */
-export const MAX_REPORT_RECORD_COUNT = 2000;
-export const MAX_REPORT_RECEIPT_COUNT = 100;
+export const REPORT_LIMITS = { records: 2000, receipts: 100 };
+export const RECEIPT_PIXELS_PER_SIDE = 1280;
 
 export interface ReportChoices {
   period: Period;
@@ -43,7 +43,7 @@ export interface Report extends Omit<ReportRows, 'photos'>, ReportChoices, Repor
 export function findExceededLimit(
   { recordCount, receiptCount }: { recordCount: number; receiptCount: number },
   { includesReceipts }: Pick<ReportChoices, 'includesReceipts'>,
-): 'records' | 'receipts' | null {
-  if (recordCount > MAX_REPORT_RECORD_COUNT) return 'records';
-  return includesReceipts && receiptCount > MAX_REPORT_RECEIPT_COUNT ? 'receipts' : null;
+): keyof typeof REPORT_LIMITS | null {
+  if (recordCount > REPORT_LIMITS.records) return 'records';
+  return includesReceipts && receiptCount > REPORT_LIMITS.receipts ? 'receipts' : null;
 }

@@ -1,5 +1,8 @@
-import type { Transaction } from '@/db/database';
+import { noop } from 'es-toolkit';
+
+import type { Database, Transaction } from '@/db/database';
 import { addBatchRows, type ImportBatch, saveImportBatch } from '@/db/import/importBatches';
+import { attachPhotos } from '@/db/photos/photoWrites';
 import { saveCurrency } from '@/db/preferences';
 import { getAggregate, type RowByType } from '@/db/sync/rowTypes';
 import { type RowEdit, saveRows } from '@/db/syncedRows';
@@ -8,27 +11,24 @@ import { isStandardItemKey } from '@/domain/model';
 import { sumAmounts } from '@/domain/money';
 
 import { createScheduler } from '../../import/scheduler';
+import type { PhotoStore } from '../../photos/photoStore';
 import type { TaskOptions } from '../exportTask';
 import { type ArchiveRow, measureWork, ROWS_PER_PHOTO } from './archiveFormat';
 import { compareRows } from './compareRows';
 import { type ArchivePlan, sumOwnSpend } from './planArchiveImport';
 
-interface ArchiveWriteOptions extends TaskOptions {
-  /** Saves the photo's row and file, and queues its upload. */
-  storePhoto(transaction: Transaction, photo: ArchiveRow<'photo'>, jpeg: Uint8Array): Promise<void>;
+interface ArchiveImportOptions extends TaskOptions {
+  photos: Pick<PhotoStore, 'stageFile' | 'discardStagedFiles'>;
 }
 
 type DataRowType = 'vehicle' | 'healthItem' | 'odometerReading' | 'serviceRecord';
 
-/** Adds the rows that the log lacks. It compares again, since sync may have run after the plan. */
-export async function writeArchiveImport(
+/** Compares the rows again, because sync may have changed the log after the plan was made. */
+async function writeRows(
   transaction: Transaction,
-  { archive }: ArchivePlan,
-  { storePhoto, onProgress, signal }: ArchiveWriteOptions,
+  { archive, addedPhotos }: ArchivePlan,
+  reportWork: (work: number) => Promise<void>,
 ): Promise<ImportBatch> {
-  const scheduler = createScheduler(signal);
-  const totalWork = measureWork(archive.manifest.rowCounts);
-  let finishedWork = 0;
   const batch: ImportBatch = {
     id: transaction.createUuid(),
     fileName: archive.fileName,
@@ -38,12 +38,6 @@ export async function writeArchiveImport(
     totalMinor: 0,
     purchaseChanges: [],
   };
-
-  function reportWork(work: number): Promise<void> {
-    finishedWork += work;
-    onProgress?.(finishedWork / totalWork);
-    return scheduler.yieldIfDue();
-  }
 
   function noteForUndo(type: DataRowType | 'photo', rows: { id: string }[]): Promise<void> {
     const rowIds = rows.map(({ id }) => id);
@@ -82,17 +76,40 @@ export async function writeArchiveImport(
     batch.totalMinor = sumAmounts([batch.totalMinor, sumOwnSpend(records)]);
     return noteForUndo('serviceRecord', records);
   });
-  await archive.forEachPage('photo', async (rows) => {
-    const { absentRows } = await compareRows(transaction, 'photo', rows);
-    const photos = absentRows.filter(({ id }) => !archive.missingPhotoIds.has(id));
-    for (const photo of photos) {
-      await storePhoto(transaction, photo, await archive.readPhoto(photo.id));
-      await reportWork(ROWS_PER_PHOTO);
-    }
-    await noteForUndo('photo', photos);
-    await reportWork((rows.length - photos.length) * ROWS_PER_PHOTO);
-  });
+  const { absentRows: photos } = await compareRows(transaction, 'photo', addedPhotos);
+  await attachPhotos(transaction, photos);
+  await noteForUndo('photo', photos);
 
   await saveImportBatch(transaction, batch);
   return batch;
+}
+
+/** Copies the photo files, then adds the rows that the log lacks in one transaction. */
+export async function importArchive(
+  database: Database,
+  plan: ArchivePlan,
+  { photos, onProgress, signal }: ArchiveImportOptions,
+): Promise<ImportBatch> {
+  const { archive, addedPhotos } = plan;
+  const scheduler = createScheduler(signal);
+  const totalWork = measureWork({ ...archive.manifest.rowCounts, photo: addedPhotos.length });
+  let finishedWork = 0;
+
+  function reportWork(work: number): Promise<void> {
+    finishedWork += work;
+    onProgress?.(finishedWork / totalWork);
+    return scheduler.yieldIfDue();
+  }
+
+  try {
+    for (const { id } of addedPhotos) {
+      await photos.stageFile(id, await archive.readPhoto(id));
+      await reportWork(ROWS_PER_PHOTO);
+    }
+    return await database.write((transaction) => writeRows(transaction, plan, reportWork));
+  } catch (error) {
+    // If this fails too, the next start deletes the files.
+    await photos.discardStagedFiles(addedPhotos.map(({ id }) => id)).catch(noop);
+    throw error;
+  }
 }

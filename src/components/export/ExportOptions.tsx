@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PeriodPicker } from '@/components/period/PeriodPicker';
+import { ChoiceRow } from '@/components/settings/ChoiceRow';
+import { ListGroup, ListRow } from '@/components/ui';
+import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
+import type { Vehicle } from '@/domain/model';
+import { ALL_TIME, type Period } from '@/domain/period';
+import { useArchiveCounts, useRecordCount } from '@/hooks/export/useExportQueries';
+import { useArchiveExport, useCsvExport } from '@/hooks/export/useExports';
+import { useImportPhrases } from '@/hooks/import/useImportPhrases';
+import { MAX_ARCHIVE_GIGABYTES } from '@/services/export/archive/archiveFormat';
+
+import { ExportCard } from './ExportCard';
+import { ExportControls } from './ExportControls';
+
+interface ScopeProps {
+  /** Undefined selects all vehicles. */
+  vehicle: Vehicle | undefined;
+}
+
+function ArchiveCard({ vehicle }: ScopeProps): ReactElement {
+  const { t } = useTranslation();
+  const { getCountValues } = useImportPhrases();
+  const { data: counts } = useArchiveCounts(vehicle?.id);
+  const task = useArchiveExport(vehicle);
+  const content =
+    counts &&
+    [
+      t('export.counts.vehicles', getCountValues(counts.vehicle)),
+      t('import.counts.records', getCountValues(counts.serviceRecord)),
+      t('export.counts.photos', getCountValues(counts.photo)),
+    ].join(' · ');
+  return (
+    <ExportCard
+      icon="archive-outline"
+      title={t('export.archive.title')}
+      content={content}
+      message={t('export.archive.message')}
+    >
+      <ExportControls
+        task={task}
+        label={t('export.archive.action')}
+        limitMessage={t('export.archive.tooLarge', { gigabytes: MAX_ARCHIVE_GIGABYTES })}
+      />
+    </ExportCard>
+  );
+}
+
+function CsvCard({ vehicle }: ScopeProps): ReactElement {
+  const { t } = useTranslation();
+  const { getCountValues } = useImportPhrases();
+  const [period, setPeriod] = useState<Period>(ALL_TIME);
+  const { data: recordCount } = useRecordCount(vehicle?.id, period);
+  const task = useCsvExport(vehicle, period);
+  const describeCount = (count: number): string =>
+    count === 0 ? t('export.noRecords') : t('import.counts.records', getCountValues(count));
+  return (
+    <ExportCard
+      icon="grid-outline"
+      title={t('export.csv.title')}
+      content={recordCount === undefined ? undefined : describeCount(recordCount)}
+      message={t('export.csv.message')}
+    >
+      <PeriodPicker value={period} onChange={setPeriod} />
+      <ExportControls task={task} variant="secondary" label={t('export.csv.action')} />
+    </ExportCard>
+  );
+}
+
+function ReportRow({ vehicle, vehicles }: ScopeProps & { vehicles: Vehicle[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const openReport = (vehicleId: string): void => router.push(`/vehicles/${vehicleId}/report`);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          hasChevron
+          icon="document-text-outline"
+          title={t('export.report.title')}
+          subtitle={t('export.report.message')}
+          onPress={() => (vehicle ? openReport(vehicle.id) : setIsPickerVisible(true))}
+        />
+      </ListGroup>
+      <VehiclePickerSheet
+        isVisible={isPickerVisible}
+        title={t('export.report.chooseVehicle')}
+        vehicles={vehicles}
+        onSelect={openReport}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}
+
+export function ExportOptions({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
+  const { t } = useTranslation();
+  const [vehicleId, setVehicleId] = useState<string | null>(null);
+  const vehicle = vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
+  return (
+    <>
+      {vehicles.length > 1 && (
+        <ListGroup>
+          <ChoiceRow
+            icon="car-sport-outline"
+            title={t('export.vehicle')}
+            options={[
+              { value: null, label: t('export.allVehicles') },
+              ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={vehicle?.id ?? null}
+            onChange={setVehicleId}
+          />
+        </ListGroup>
+      )}
+      <ArchiveCard vehicle={vehicle} />
+      <CsvCard vehicle={vehicle} />
+      <ReportRow vehicle={vehicle} vehicles={vehicles} />
+    </>
+  );
+}
