@@ -68,7 +68,8 @@ def keep_remote_key(batch: RowBatch, current_row: SyncedRow, new_row: SyncedRow)
 def revive_children(batch: RowBatch, revived_tombstones: list[SyncedRow]) -> None:
     """Revives the rows that were deleted together with a revived parent, at every level.
 
-    A phone gives a parent and the children that it deletes with it the same `deleted_at`.
+    A phone gives a parent and the children that it deletes with it the same `deleted_at`. If the
+    request deleted the parent again, its children stay deleted and take its new `deleted_at`.
     """
     for model in SYNCED_MODELS:
         deletions = {
@@ -91,6 +92,8 @@ def revive_children(batch: RowBatch, revived_tombstones: list[SyncedRow]) -> Non
         for tombstone in tombstones:
             row = copy(tombstone)
             row.revision = uuid4()
-            row.deleted_at = None
+            parent_key = get_parent_key(row)
+            parent = batch.find_row(parent_key) if parent_key else None
+            row.deleted_at = parent.deleted_at if parent else None
             batch.write_row(row)
     batch.flush_writes()

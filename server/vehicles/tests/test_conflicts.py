@@ -139,6 +139,21 @@ def test_revived_record_leaves_its_siblings_and_their_photos_deleted(api_client)
     }
 
 
+def test_children_follow_a_parent_that_is_revived_and_deleted_in_one_request(api_client):
+    vehicle, record = build_parents()
+    photo = build_creation("photo")
+    deletion = build_deletion(vehicle)
+    revival = build_edit(deletion, deletedAt=None)
+    later_time = "2027-01-13T09:00:00.000Z"
+    send_changes(api_client, [vehicle, record, photo])
+    send_changes(api_client, [build_deletion(photo), build_deletion(record), deletion])
+
+    send_changes(api_client, [revival, build_deletion(revival, later_time)])
+
+    assert fetch_deletion_times(api_client, "serviceRecord") == {RECORD_ID: later_time}
+    assert fetch_deletion_times(api_client, "photo") == {photo["id"]: later_time}
+
+
 def test_simultaneous_requests_lose_no_edit(transactional_db, session, api_client, vehicle):
     names = [f"Name {index}" for index in range(6)]
 
