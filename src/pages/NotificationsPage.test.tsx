@@ -7,7 +7,7 @@ import { seedOilWear } from '../../dev/testing/reminderBuilders';
 import { launchTestApp, startTestApp } from '../../dev/testing/testApp';
 import { stopRuntime } from '../../dev/testing/testRuntime';
 
-const PERMISSION_TITLE = 'Get told before a service is due?';
+const PERMISSION_TITLE = 'Want a reminder in time?';
 
 async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));

@@ -7,7 +7,7 @@ import type { HealthContent, MessageContent, WidgetContent, WidgetItem } from '.
 import { createGaugeSvg, createRingSvg, createStatusSvg } from './widgetGraphics';
 import { WIDGET_PALETTES, type WidgetPalette } from './widgetPalette';
 
-const MIN_WIDE_LAYOUT_WIDTH = 260;
+const MIN_WIDE_LAYOUT_WIDTH = 290;
 
 interface LayoutProps<Content> {
   content: Content;
@@ -51,30 +51,11 @@ function ScoreRing({
   );
 }
 
-function ItemRow({
-  content: { name, status, statusLabel, detail },
-  palette,
-}: LayoutProps<WidgetItem>) {
+function StatusLabel({ content: { status, statusLabel }, palette }: LayoutProps<WidgetItem>) {
   return (
-    <FlexWidget style={{ width: 'match_parent' }}>
-      <FlexWidget
-        style={{
-          width: 'match_parent',
-          flexDirection: 'row',
-          alignItems: 'center',
-          flexGap: spacing.xs,
-        }}
-      >
-        <SvgWidget
-          svg={createStatusSvg(status, palette[status], palette.surface)}
-          style={{ width: 12, height: 12 }}
-        />
-        <FlexWidget style={{ width: 0, flex: 1 }}>
-          <Label text={name} color={palette.text} size={14} isBold />
-        </FlexWidget>
-        <Label text={statusLabel} color={palette[status]} isBold />
-      </FlexWidget>
-      <Label text={detail} color={palette.textSubtle} />
+    <FlexWidget style={{ ...ROW_STYLE, flexGap: spacing.xs }}>
+      <SvgWidget svg={createStatusSvg(status, palette[status], palette.surface)} style={{ width: 12, height: 12 }} />
+      <Label text={statusLabel} color={palette[status]} isBold />
     </FlexWidget>
   );
 }
@@ -95,29 +76,41 @@ function CompactLayout({ content, palette }: LayoutProps<HealthContent>) {
   const [worstItem] = content.items;
   return (
     <FlexWidget style={COLUMN_STYLE}>
-      <Label text={content.vehicleName} color={palette.text} size={14} isBold />
-      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: spacing.sm }}>
+      <FlexWidget style={{ ...ROW_STYLE, width: 'match_parent', flexGap: spacing.sm }}>
         <ScoreRing content={content} palette={palette} diameter={54} />
-        <Label text={content.caption} color={palette.textSubtle} lineCount={2} />
+        <FlexWidget style={REMAINING_WIDTH_STYLE}>
+          <Label text={content.vehicleName} color={palette.text} size={13} isBold lineCount={2} />
+          <Label text={content.caption} color={palette.textSubtle} size={11} lineCount={2} />
+        </FlexWidget>
       </FlexWidget>
-      {worstItem && <ItemRow content={worstItem} palette={palette} />}
+      {worstItem && (
+        <FlexWidget>
+          <Label text={worstItem.name} color={palette.text} size={16} isBold />
+          <StatusLabel content={worstItem} palette={palette} />
+          <Label text={worstItem.detail} color={palette.textSubtle} />
+        </FlexWidget>
+      )}
     </FlexWidget>
   );
 }
 
 function WideLayout({ content, palette }: LayoutProps<HealthContent>) {
   return (
-    <FlexWidget
-      style={{ ...FILL_STYLE, flexDirection: 'row', alignItems: 'center', flexGap: spacing.lg }}
-    >
+    <FlexWidget style={{ ...FILL_STYLE, ...ROW_STYLE, flexGap: spacing.lg }}>
       <FlexWidget style={{ width: 96, alignItems: 'center', flexGap: spacing.xs }}>
         <Label text={content.vehicleName} color={palette.text} size={14} isBold />
         <ScoreRing content={content} palette={palette} diameter={66} />
         <Label text={content.caption} color={palette.textSubtle} />
       </FlexWidget>
-      <FlexWidget style={{ width: 0, flex: 1, flexGap: spacing.xs }}>
+      <FlexWidget style={{ ...REMAINING_WIDTH_STYLE, flexGap: spacing.xs }}>
         {content.items.map((item, index) => (
-          <ItemRow key={index} content={item} palette={palette} />
+          <FlexWidget key={index} style={{ ...ROW_STYLE, width: 'match_parent', flexGap: spacing.sm }}>
+            <FlexWidget style={REMAINING_WIDTH_STYLE}>
+              <Label text={item.name} color={palette.text} size={14} isBold />
+              <Label text={item.detail} color={palette.textSubtle} />
+            </FlexWidget>
+            <StatusLabel content={item} palette={palette} />
+          </FlexWidget>
         ))}
       </FlexWidget>
     </FlexWidget>
@@ -153,4 +146,6 @@ export function renderAndroidWidget(
 }
 
 const FILL_STYLE = { width: 'match_parent', height: 'match_parent' } as const;
+const ROW_STYLE = { flexDirection: 'row', alignItems: 'center' } as const;
+const REMAINING_WIDTH_STYLE = { width: 0, flex: 1 } as const;
 const COLUMN_STYLE = { ...FILL_STYLE, justifyContent: 'space-between' } as const;

@@ -79,16 +79,11 @@ export function IosWidgetLayout(
     </ZStack>
   );
 
-  const renderItem = (item: WidgetItem, index: number) => (
-    <VStack key={index} alignment="leading" spacing={1}>
-      <HStack spacing={4}>
-        <Image systemName={statusSymbols[item.status]} size={12} color={palette[item.status]} />
-        {renderText(item.name, 14, palette.text, 'semibold', 1)}
-        <Spacer minLength={0} />
-        {renderText(item.statusLabel, 12, palette[item.status], 'semibold', 1)}
-      </HStack>
-      {renderText(item.detail, 12, palette.textSubtle, 'regular', 1)}
-    </VStack>
+  const renderStatus = (item: WidgetItem) => (
+    <HStack spacing={4}>
+      <Image systemName={statusSymbols[item.status]} size={12} color={palette[item.status]} />
+      {renderText(item.statusLabel, 12, palette[item.status], 'semibold', 1)}
+    </HStack>
   );
 
   const renderMessage = (message: MessageContent) => (
@@ -102,14 +97,21 @@ export function IosWidgetLayout(
 
   const renderCompactHealth = (health: HealthContent) => (
     <VStack alignment="leading" spacing={0}>
-      {renderText(health.vehicleName, 14, palette.text, 'semibold', 1)}
-      <Spacer minLength={2} />
       <HStack spacing={8}>
         {renderRing(health)}
-        {renderText(health.caption, 12, palette.textSubtle, 'regular', 2)}
+        <VStack alignment="leading" spacing={0}>
+          {renderText(health.vehicleName, 13, palette.text, 'semibold', 2)}
+          {renderText(health.caption, 11, palette.textSubtle, 'regular', 2)}
+        </VStack>
       </HStack>
-      <Spacer minLength={2} />
-      {health.items.slice(0, 1).map(renderItem)}
+      <Spacer minLength={4} />
+      {health.items.slice(0, 1).map((item, index) => (
+        <VStack key={index} alignment="leading" spacing={1}>
+          {renderText(item.name, 16, palette.text, 'semibold', 1)}
+          {renderStatus(item)}
+          {renderText(item.detail, 12, palette.textSubtle, 'regular', 1)}
+        </VStack>
+      ))}
     </VStack>
   );
 
@@ -121,7 +123,16 @@ export function IosWidgetLayout(
         {renderText(health.caption, 12, palette.textSubtle, 'regular', 1)}
       </VStack>
       <VStack alignment="leading" spacing={8}>
-        {health.items.map(renderItem)}
+        {health.items.map((item, index) => (
+          <HStack key={index} spacing={0}>
+            <VStack alignment="leading" spacing={1}>
+              {renderText(item.name, 14, palette.text, 'semibold', 1)}
+              {renderText(item.detail, 12, palette.textSubtle, 'regular', 1)}
+            </VStack>
+            <Spacer minLength={8} />
+            {renderStatus(item)}
+          </HStack>
+        ))}
       </VStack>
     </HStack>
   );

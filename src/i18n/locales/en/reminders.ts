@@ -17,7 +17,7 @@ export const reminders = {
     checkFailed: 'Reminders could not be updated, so this list may be out of date.',
   },
   permission: {
-    title: 'Get told before a service is due?',
+    title: 'Want a reminder in time?',
     reason:
       'Odoledger can notify you once when an item is due soon and once when it is overdue. Reminders are made on this phone and are never advertising.',
     allow: 'Allow notifications',
@@ -31,7 +31,7 @@ export const reminders = {
   settings: {
     title: 'Reminders and widget',
     enabled: 'Service reminders',
-    enabledHint: 'When an item is due soon or overdue',
+    enabledHint: 'When due soon or overdue',
     disabledHint: 'Off. Alerts still show inside the app.',
     widgetVehicle: 'Widget vehicle',
     widgetHint:
