@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -6,6 +7,41 @@ const APPLICATION_ID = 'app.odoledger';
 const PRIMARY_COLOR = '#5b5ee9';
 const LIGHT_BACKGROUND_COLOR = '#f8f8fd';
 const DARK_BACKGROUND_COLOR = '#0a0b14';
+const WIDGET = {
+  name: 'VehicleHealth',
+  label: 'Vehicle health',
+  description: 'Your vehicle’s score and the service it needs next.',
+};
+const ANDROID_WIDGET_UPDATE_PERIOD_MS = 3 * 3_600_000;
+
+/** The project template or a library declares these, and the app uses none of them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // androidx.biometric, through expo-secure-store.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // Push messages, the install referrer and launcher badges, through expo-notifications.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 // A development build gets its API address from the dev entry, so the variable may be unset here.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -28,6 +64,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: PRIMARY_COLOR,
@@ -57,7 +94,60 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            name: WIDGET.name,
+            displayName: WIDGET.label,
+            description: WIDGET.description,
+            ios: {
+              supportedFamilies: ['systemSmall', 'systemMedium'],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            minWidth: '130dp',
+            minHeight: '130dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal',
+            previewImage: './assets/images/widget-preview.png',
+            updatePeriodMillis: ANDROID_WIDGET_UPDATE_PERIOD_MS,
+          },
+        ],
+      },
+    ],
   ],
 };
 
-export default config;
+/**
+ * Removes push, Live Activities and background fetch, which the plugins of expo-notifications,
+ * expo-widgets and expo-task-manager always add. Mods run in reverse order of registration, so
+ * these run after those of `plugins`.
+ */
+function removeUnusedIosCapabilities(baseConfig: ExpoConfig): ExpoConfig {
+  const configWithoutPush = withEntitlementsPlist(baseConfig, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+  return withInfoPlist(configWithoutPush, (mod) => {
+    delete mod.modResults.NSSupportsLiveActivities;
+    delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
+    mod.modResults.UIBackgroundModes = ['processing'];
+    return mod;
+  });
+}
+
+export default removeUnusedIosCapabilities(config);

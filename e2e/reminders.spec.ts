@@ -9,18 +9,31 @@ import { expect, test } from './support/flowTest';
 
 async function updateOdometer(page: Page, value: string): Promise<void> {
   await pressButton(page, /^Update/);
-  await page.getByRole('textbox', { name: /odometer|reading/i }).fill(value);
-  await pressButton(page, /^Save/);
+  await page.getByRole('textbox', { name: 'Odometer' }).fill(value);
+  await pressButton(page, 'Save reading');
 }
 
-test('oil goes from OK to Overdue, is logged in four taps and alerts again in the next cycle', async ({ app, page }) => {
+test('oil goes from OK to Overdue, is logged in four taps and alerts again in the next cycle', async ({
+  app,
+  page,
+}) => {
   const currentDate = toCalendarDate(new Date());
   const { vehicles, records } = createSampleGarage(currentDate);
-  const oilRecord = records.find(({ vehicleId, itemKeys }) => vehicleId === SAMPLE_VEHICLE_IDS.civic && itemKeys.includes('oil'))!;
+  const oilRecord = records.find(
+    ({ vehicleId, itemKeys }) => vehicleId === SAMPLE_VEHICLE_IDS.civic && itemKeys.includes('oil'),
+  )!;
   await app.signIn();
   await app.loadDataset({
     vehicles: vehicles.filter(({ id }) => id === SAMPLE_VEHICLE_IDS.civic),
-    records: [{ ...oilRecord, id: randomUUID(), itemKeys: ['oil'], date: addDays(currentDate, -60), odometer: 60_000 }],
+    records: [
+      {
+        ...oilRecord,
+        id: randomUUID(),
+        itemKeys: ['oil'],
+        date: addDays(currentDate, -60),
+        odometer: 60_000,
+      },
+    ],
     readings: [],
   });
   await expect(page.getByText('Nothing due')).toBeVisible();
@@ -46,6 +59,10 @@ test('oil goes from OK to Overdue, is logged in four taps and alerts again in th
   await updateOdometer(page, '73,000');
   await pressButton(page, 'Back');
   await pressButton(page, 'Notifications, 1 unread');
-  await expect(page.getByRole('button', { name: /^Unread, Oil overdue, Daily Civic, 286\smi over/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Oil overdue, Daily Civic, No longer due/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Unread, Oil overdue, Daily Civic, 286\smi over/ }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Oil overdue, Daily Civic, No longer due/ }),
+  ).toBeVisible();
 });

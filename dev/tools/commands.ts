@@ -11,6 +11,8 @@ export interface Command {
   arguments: string[];
   /** Added to this process's environment. */
   environment?: Environment;
+  /** Defaults to `PROJECT_DIRECTORY`. */
+  workingDirectory?: string;
 }
 
 export function createExpoCommand(expoArguments: string[], environment: Environment = {}): Command {
@@ -35,7 +37,7 @@ export function startCommand(
   stdio: SpawnOptions['stdio'] = 'inherit',
 ): RunningCommand {
   const child = spawn(command.file, command.arguments, {
-    cwd: PROJECT_DIRECTORY,
+    cwd: command.workingDirectory ?? PROJECT_DIRECTORY,
     env: { ...process.env, ...command.environment },
     stdio,
   });

@@ -1,18 +1,8 @@
 import { expect, it } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { Database } from '@/db/database';
-import type { Vehicle } from '@/domain/model';
-
-import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { seedOilWear } from '../../dev/testing/reminderBuilders';
 import { startTestApp } from '../../dev/testing/testApp';
-
-async function seedOilWear(database: Database, overrides: Partial<Vehicle>, distance: number) {
-  const { id } = await seedVehicle(database, overrides);
-  await seedRecord(database, id, { itemKeys: ['oil'], odometer: 50_000 });
-  await seedReading(database, id, 50_000 + distance);
-  return id;
-}
 
 it('lists the due items of unsold vehicles, worst first', async () => {
   const app = await startTestApp();

@@ -12,7 +12,9 @@ it.each([1, 30])('runs a constant number of queries for %i due vehicles', async 
   for (let index = 0; index < vehicleCount; index += 1) await seedOilWear(database, {}, 9000);
   const querySpy = vi.spyOn(connection, 'query');
   const runCheck = () =>
-    database.write((transaction) => runReminderCheck(transaction, { currentDate: TEST_DATE, canNotify: true }));
+    database.write((transaction) =>
+      runReminderCheck(transaction, { currentDate: TEST_DATE, canNotify: true }),
+    );
 
   expect((await runCheck()).immediateAlerts).toHaveLength(vehicleCount);
   expect(querySpy).toHaveBeenCalledTimes(10);

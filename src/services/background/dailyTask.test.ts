@@ -28,6 +28,14 @@ it('checks even if the sync fails, and reports the failure', async () => {
   expect(app.services.notifier.listDelivered()).toMatchObject([{ title: 'Oil overdue' }]);
 });
 
+it('sends the pending photos', async () => {
+  const queueSpy = vi.spyOn(getOpenAccount(app.runtime).photos, 'runQueue');
+
+  await runDailyTask(app.runtime);
+
+  expect(queueSpy).toHaveBeenCalledOnce();
+});
+
 it('succeeds while nobody is signed in', async () => {
   await app.runtime.session.signOut();
 

@@ -22,7 +22,9 @@ async function markAllRead(): Promise<void> {
 
 async function listScheduled(): Promise<[string, Date][]> {
   await app.runtime.reminders.runCheck();
-  return app.services.notifier.listScheduled().map(({ notification, time }) => [notification.title, time]);
+  return app.services.notifier
+    .listScheduled()
+    .map(({ notification, time }) => [notification.title, time]);
 }
 
 describe('alerts', () => {
@@ -31,7 +33,11 @@ describe('alerts', () => {
 
     await vi.waitFor(() =>
       expect(app.services.notifier.listDelivered()).toMatchObject([
-        { title: 'Oil overdue', body: 'Daily Civic · 300\u00a0km over', target: { path: `/vehicles/${vehicleId}/items/oil` } },
+        {
+          title: 'Oil overdue',
+          body: 'Daily Civic · 300\u00a0km over',
+          target: { path: `/vehicles/${vehicleId}/items/oil` },
+        },
       ]),
     );
   });
@@ -45,7 +51,11 @@ describe('alerts', () => {
     await seedRecord(app.database, vehicleId, { itemKeys: ['oil'], odometer: 61_000 });
     await seedReading(app.database, vehicleId, 69_000);
 
-    expect(await app.listDeliveredTitles()).toEqual(['Oil due soon', 'Oil overdue', 'Oil due soon']);
+    expect(await app.listDeliveredTitles()).toEqual([
+      'Oil due soon',
+      'Oil overdue',
+      'Oil due soon',
+    ]);
   });
 
   it('fire once for concurrent checks', async () => {
@@ -89,7 +99,10 @@ describe('alerts', () => {
 
     await app.database.write(async (transaction) => {
       const vehicles = await listVehicles(transaction);
-      await saveVehicles(transaction, vehicles.map((vehicle) => ({ ...vehicle, soldDate: TEST_DATE })));
+      await saveVehicles(
+        transaction,
+        vehicles.map((vehicle) => ({ ...vehicle, soldDate: TEST_DATE })),
+      );
     });
 
     expect(await app.listStoredAlerts()).toEqual([]);
@@ -110,7 +123,9 @@ describe('alerts', () => {
     await seedCustomItem(app.database, vehicle.id, { initialDueDate: '2027-01-01' });
 
     expect(await app.listDeliveredTitles()).toEqual(['Inspection overdue']);
-    expect(app.services.notifier.listDelivered()[0]?.body).toBe('Daily Civic · Was due Jan 1, 2027');
+    expect(app.services.notifier.listDelivered()[0]?.body).toBe(
+      'Daily Civic · Was due Jan 1, 2027',
+    );
   });
 
   it('fill only the in-app list while reminders are off', async () => {
@@ -217,7 +232,8 @@ describe('stale odometer', () => {
     expect(await app.listDeliveredTitles()).toEqual(['Time for new odometer readings']);
     expect(await app.services.notifier.listPresentedIds()).toEqual(['odometer-prompt']);
 
-    for (const vehicleId of vehicleIds) await seedReading(app.database, vehicleId, 51_000, '2027-04-21');
+    for (const vehicleId of vehicleIds)
+      await seedReading(app.database, vehicleId, 51_000, '2027-04-21');
     expect(await app.listDeliveredTitles()).toHaveLength(1);
     expect(await app.services.notifier.listPresentedIds()).toEqual([]);
   });
@@ -230,7 +246,9 @@ describe('sign-out', () => {
 
     await app.runtime.session.signOut();
 
-    await vi.waitFor(() => expect(widget.snapshot).toMatchObject([{ content: { title: 'Odoledger' } }]));
+    await vi.waitFor(() =>
+      expect(widget.snapshot).toMatchObject([{ content: { title: 'Odoledger' } }]),
+    );
     await app.runtime.reminders.runCheck();
     expect(notifier.listScheduled()).toEqual([]);
     expect(await notifier.listPresentedIds()).toEqual([]);

@@ -54,7 +54,10 @@ function ScoreRing({
 function StatusLabel({ content: { status, statusLabel }, palette }: LayoutProps<WidgetItem>) {
   return (
     <FlexWidget style={{ ...ROW_STYLE, flexGap: spacing.xs }}>
-      <SvgWidget svg={createStatusSvg(status, palette[status], palette.surface)} style={{ width: 12, height: 12 }} />
+      <SvgWidget
+        svg={createStatusSvg(status, palette[status], palette.surface)}
+        style={{ width: 12, height: 12 }}
+      />
       <Label text={statusLabel} color={palette[status]} isBold />
     </FlexWidget>
   );
@@ -104,7 +107,10 @@ function WideLayout({ content, palette }: LayoutProps<HealthContent>) {
       </FlexWidget>
       <FlexWidget style={{ ...REMAINING_WIDTH_STYLE, flexGap: spacing.xs }}>
         {content.items.map((item, index) => (
-          <FlexWidget key={index} style={{ ...ROW_STYLE, width: 'match_parent', flexGap: spacing.sm }}>
+          <FlexWidget
+            key={index}
+            style={{ ...ROW_STYLE, width: 'match_parent', flexGap: spacing.sm }}
+          >
             <FlexWidget style={REMAINING_WIDTH_STYLE}>
               <Label text={item.name} color={palette.text} size={14} isBold />
               <Label text={item.detail} color={palette.textSubtle} />

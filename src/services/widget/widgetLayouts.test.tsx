@@ -37,7 +37,17 @@ const MESSAGE_CONTENT: WidgetContent = {
 };
 
 const COMPACT_TEXTS = ['50', 'Daily Civic', '2 of 8 known', 'Oil', 'Overdue', '336 mi over'];
-const WIDE_TEXTS = ['Daily Civic', '50', '2 of 8 known', 'Oil', '336 mi over', 'Overdue', 'Tires', '9,000 mi left', 'OK'];
+const WIDE_TEXTS = [
+  'Daily Civic',
+  '50',
+  '2 of 8 known',
+  'Oil',
+  '336 mi over',
+  'Overdue',
+  'Tires',
+  '9,000 mi left',
+  'OK',
+];
 
 /** Lists `root` and its descendants depth first, and calls each component not in `primitives`. */
 function listElements(root: ReactElement, primitives: unknown[]): LayoutElement[] {
@@ -59,11 +69,23 @@ describe('iOS', () => {
   const { accessibilityLabel, containerBackground, tint, widgetURL } = swiftUiModifiers;
 
   /** Evaluates the compiled source with only the globals of the widget extension. */
-  function renderLayout(props: IosWidgetProps, widgetFamily = 'systemSmall', colorScheme = 'light') {
+  function renderLayout(
+    props: IosWidgetProps,
+    widgetFamily = 'systemSmall',
+    colorScheme = 'light',
+  ) {
     const globals = { ...swiftUi, ...swiftUiModifiers, _jsx: jsx, _jsxs: jsx };
     const layout = runInNewContext(`(${String(IosWidgetLayout)})`, globals);
     // The views that the extension's renderer supports and this layout may use.
-    return listElements(layout(props, { widgetFamily, colorScheme }), [Gauge, HStack, Image, Spacer, Text, VStack, ZStack]);
+    return listElements(layout(props, { widgetFamily, colorScheme }), [
+      Gauge,
+      HStack,
+      Image,
+      Spacer,
+      Text,
+      VStack,
+      ZStack,
+    ]);
   }
 
   it.each([
@@ -75,17 +97,25 @@ describe('iOS', () => {
 
     expect(listProps(elements, Text).map(({ children }) => children)).toEqual(expectedTexts);
     expect(elements[0]?.props.modifiers).toContainEqual(widgetURL(content.url));
-    expect(elements[0]?.props.modifiers).toContainEqual(accessibilityLabel(content.accessibilityLabel));
+    expect(elements[0]?.props.modifiers).toContainEqual(
+      accessibilityLabel(content.accessibilityLabel),
+    );
   });
 
   it.each([
     ['light', '#ffffff', '#8f6200'],
     ['dark', '#111320', '#fbbf24'],
   ])('uses the %s tokens', (scheme, surfaceColor, ringColor) => {
-    const elements = renderLayout({ content: HEALTH_CONTENT, palettes: WIDGET_PALETTES }, 'systemSmall', scheme);
+    const elements = renderLayout(
+      { content: HEALTH_CONTENT, palettes: WIDGET_PALETTES },
+      'systemSmall',
+      scheme,
+    );
 
     const [gauge] = listProps(elements, Gauge);
-    expect(elements[0]?.props.modifiers).toContainEqual(containerBackground(surfaceColor, 'widget'));
+    expect(elements[0]?.props.modifiers).toContainEqual(
+      containerBackground(surfaceColor, 'widget'),
+    );
     expect(gauge?.value).toBe(0.5);
     expect(gauge?.modifiers).toContainEqual(tint(ringColor));
   });
@@ -116,12 +146,15 @@ describe('Android', () => {
   it.each([
     ['light', '#ffffff', '#8f6200'],
     ['dark', '#111320', '#fbbf24'],
-  ] as ['light' | 'dark', string, string][])('uses the %s tokens', (scheme, backgroundColor, ringColor) => {
-    const elements = listElements(renderAndroidWidget(HEALTH_CONTENT, 160)[scheme], PRIMITIVES);
+  ] as ['light' | 'dark', string, string][])(
+    'uses the %s tokens',
+    (scheme, backgroundColor, ringColor) => {
+      const elements = listElements(renderAndroidWidget(HEALTH_CONTENT, 160)[scheme], PRIMITIVES);
 
-    expect(elements[0]?.props.style).toMatchObject({ backgroundColor });
-    expect(listProps(elements, SvgWidget)[0]?.svg).toContain(
-      `stroke="${ringColor}" stroke-width="9" stroke-dasharray="141.4 282.7"`,
-    );
-  });
+      expect(elements[0]?.props.style).toMatchObject({ backgroundColor });
+      expect(listProps(elements, SvgWidget)[0]?.svg).toContain(
+        `stroke="${ringColor}" stroke-width="9" stroke-dasharray="141.4 282.7"`,
+      );
+    },
+  );
 });

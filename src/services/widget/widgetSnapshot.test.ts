@@ -16,7 +16,9 @@ async function readSnapshot(): Promise<WidgetSnapshot> {
 it('invites to add a vehicle when none is owned', async () => {
   await seedVehicle(app.database, { soldDate: '2027-01-01' });
 
-  expect(await readSnapshot()).toMatchObject([{ content: { title: 'Add a vehicle', url: 'odoledger:///vehicles/new' } }]);
+  expect(await readSnapshot()).toMatchObject([
+    { content: { title: 'Add a vehicle', url: 'odoledger:///vehicles/new' } },
+  ]);
 });
 
 it('shows a custom item beside "Not enough data"', async () => {
@@ -25,7 +27,11 @@ it('shows a custom item beside "Not enough data"', async () => {
 
   expect(await readSnapshot()).toMatchObject([
     {
-      content: { title: 'Not enough data', message: 'Daily Civic\nInspection: Overdue', url: `odoledger:///vehicles/${id}/health` },
+      content: {
+        title: 'Not enough data',
+        message: 'Daily Civic\nInspection: Overdue',
+        url: `odoledger:///vehicles/${id}/health`,
+      },
     },
   ]);
 });
@@ -34,9 +40,22 @@ it('has a dated entry for each coming status change', async () => {
   await seedOilWear(app.database, {}, 5000);
 
   expect(await readSnapshot()).toMatchObject([
-    { date: '2027-01-11', content: { score: 100, caption: '1 of 8 known', items: [{ statusLabel: 'OK', detail: '5,000\u00a0km left' }] } },
-    { date: '2027-10-30', content: { score: 60, items: [{ statusLabel: 'Due soon', detail: 'Due Jan 11, 2028' }] } },
-    { date: '2028-01-12', content: { score: 0, items: [{ statusLabel: 'Overdue', detail: 'Was due Jan 11, 2028' }] } },
+    {
+      date: '2027-01-11',
+      content: {
+        score: 100,
+        caption: '1 of 8 known',
+        items: [{ statusLabel: 'OK', detail: '5,000\u00a0km left' }],
+      },
+    },
+    {
+      date: '2027-10-30',
+      content: { score: 60, items: [{ statusLabel: 'Due soon', detail: 'Due Jan 11, 2028' }] },
+    },
+    {
+      date: '2028-01-12',
+      content: { score: 0, items: [{ statusLabel: 'Overdue', detail: 'Was due Jan 11, 2028' }] },
+    },
   ]);
 });
 
