@@ -38,6 +38,7 @@ export function ProfilePage(): ReactElement {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phoneNumber')}
       />
       <FormTextField

@@ -32,6 +32,7 @@ export function SignInForm({ initialEmail }: { initialEmail: string }): ReactEle
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint={usesPassword ? 'next' : 'send'}
+        submitBehavior={usesPassword ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={usesPassword ? () => form.setFocus('password') : submit}
       />
       {usesPassword && (
