@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordPhotos } from '@/components/photos/RecordPhotos';
 import { RecordCosts, RecordItems, RecordNotes } from '@/components/record/RecordSections';
 import { RecordSummaryCard } from '@/components/record/RecordSummaryCard';
 import {
@@ -66,6 +67,7 @@ export function RecordDetailPage(): ReactElement {
                 <Notice icon="time-outline" message={t('record.detail.previousOwnerNotice')} />
               )}
               <RecordCosts view={view} />
+              <RecordPhotos recordId={recordId} />
               <RecordItems view={view} />
               <RecordNotes view={view} />
             </>

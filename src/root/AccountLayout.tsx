@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ReminderHost } from '@/components/reminders/ReminderHost';
+import { PickerRecovery } from '@/components/photos/PickerRecovery';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { useSessionState } from '@/hooks/useSessionState';
 
@@ -22,6 +23,7 @@ export function AccountLayout(): ReactElement | null {
         }
       />
       <ReminderHost />
+      <PickerRecovery />
     </AccountProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsentPhotosNotice } from '@/components/photos/UploadNotices';
 import { UnsyncedChangesNotice } from '@/components/sync/UnsyncedChangesNotice';
 import { ConfirmSheet, ListRow } from '@/components/ui';
 import { useSignOut } from '@/hooks/account/useSessions';
@@ -28,6 +29,7 @@ export function SignOutRow(): ReactElement {
         onClose={() => setIsConfirming(false)}
       >
         <UnsyncedChangesNotice />
+        <UnsentPhotosNotice />
       </ConfirmSheet>
     </>
   );

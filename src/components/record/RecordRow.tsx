@@ -42,6 +42,7 @@ export function RecordRow({ view, showsVehicle, isYearHidden }: RecordRowProps):
       title={formatRecordTitle(t, view)}
       titleLineCount={2}
       subtitle={context === null ? date : `${date} · ${context}`}
+      marker={view.hasPhotos ? { icon: 'image-outline', label: t('photos.marker') } : undefined}
       {...(record.isPaidByPreviousOwner ? { detail: amount } : { value: amount })}
       onPress={() => router.push(`/records/${record.id}`)}
     >

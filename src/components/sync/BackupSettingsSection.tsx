@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UploadSummaryRow } from '@/components/photos/UploadSummaryRow';
 import { type IconName, ListGroup, ListRow, Section, SwitchRow, useToast } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
+import { useUploadSummary } from '@/hooks/photos/usePhotos';
 import { type BackupSummary, useBackupSummary } from '@/hooks/sync/useBackupSummary';
 import { useReviewEntryCount } from '@/hooks/sync/useReview';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -23,6 +25,7 @@ export function BackupSettingsSection(): ReactElement {
   const { sync, services } = useAccount();
   const { state, ...texts } = useBackupSummary();
   const count = useReviewEntryCount();
+  const uploads = useUploadSummary();
   const isPaused = state === 'paused';
 
   function setEnabled(isEnabled: boolean): void {
@@ -40,6 +43,9 @@ export function BackupSettingsSection(): ReactElement {
     >
       <ListGroup>
         <ListRow {...APPEARANCE_BY_STATE[state]} {...texts} />
+        {uploads && uploads.pendingCount + uploads.failedCount > 0 && (
+          <UploadSummaryRow summary={uploads} />
+        )}
         <SwitchRow
           icon="sync-outline"
           title={t('sync.backup.switch')}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { InterruptedUploadsNotice } from '@/components/photos/UploadNotices';
 import { Notice, ProgressBar } from '@/components/ui';
 import { useRestoreSummary } from '@/hooks/sync/useRestoreSummary';
 import { useReviewEntryCount } from '@/hooks/sync/useReview';
@@ -28,7 +29,7 @@ export function SyncNotice(): ReactElement | null {
       />
     );
   }
-  if (count === 0) return null;
+  if (count === 0) return <InterruptedUploadsNotice />;
   return (
     <Notice
       icon="layers-outline"

@@ -15,6 +15,8 @@ export interface ListRowProps extends ListItemProps {
   titleLineCount?: number;
   subtitle?: string;
   subtitleTone?: Tone;
+  /** A small icon after the subtitle, with the label that screen readers say for it. */
+  marker?: { icon: IconName; label: string };
   icon?: IconName;
   iconTone?: Tone;
   /** A figure at the right edge. */
@@ -33,6 +35,7 @@ export function ListRow({
   titleLineCount,
   subtitle,
   subtitleTone = 'subtle',
+  marker,
   icon,
   iconTone,
   value,
@@ -52,9 +55,16 @@ export function ListRow({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" tone={subtitleTone}>
-              {subtitle}
-            </Text>
+            <View style={styles.subtitleRow}>
+              <Text variant="secondary" tone={subtitleTone} style={styles.subtitle}>
+                {subtitle}
+              </Text>
+              {marker && (
+                <View role="img" aria-label={marker.label}>
+                  <Icon name={marker.icon} size={14} />
+                </View>
+              )}
+            </View>
           ) : null}
           {children}
         </View>
@@ -86,5 +96,7 @@ const styles = StyleSheet.create({
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   fullWidthLabels: { flexBasis: '100%' },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  subtitle: { flexShrink: 1 },
   value: { maxWidth: '100%' },
 });

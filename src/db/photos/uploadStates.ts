@@ -1,4 +1,5 @@
-import { and, asc, count, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, eq, inArray, isNull, max, type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 
 import { photoAggregate } from '../aggregates';
 import type { Executor, Transaction } from '../database';
@@ -12,9 +13,13 @@ export interface PendingUpload {
   remoteKey: string | null;
 }
 
-export interface UploadCounts {
+export interface UploadSummary {
   pendingCount: number;
   failedCount: number;
+  /** The failed uploads that ran out of retries. */
+  interruptedCount: number;
+  /** One of the records that have a failed upload. */
+  failedRecordId: string | null;
 }
 
 /** For a cross join of `localPhotos` with `photos`. */
@@ -41,15 +46,22 @@ export async function findPendingUpload(
   return upload ?? null;
 }
 
-export async function countUploads(executor: Executor): Promise<UploadCounts> {
-  const rows = await executor
-    .select({ state: localPhotos.state, photoCount: count() })
+export async function readUploadSummary(executor: Executor): Promise<UploadSummary> {
+  const groups = await executor
+    .select({ failure: localPhotos.failure, photoCount: count(), recordId: max(photos.recordId) })
     .from(localPhotos)
     .crossJoin(photos)
     .where(and(inArray(localPhotos.state, ['pending', 'failed']), BELONGS_TO_LIVE_PHOTO))
-    .groupBy(localPhotos.state);
-  const counts = new Map(rows.map(({ state, photoCount }) => [state, photoCount]));
-  return { pendingCount: counts.get('pending') ?? 0, failedCount: counts.get('failed') ?? 0 };
+    .groupBy(localPhotos.failure);
+  const failedGroups = groups.filter(({ failure }) => failure !== null);
+  const getCount = (failure: UploadFailure | null): number =>
+    groups.find((group) => group.failure === failure)?.photoCount ?? 0;
+  return {
+    pendingCount: getCount(null),
+    failedCount: sumBy(failedGroups, ({ photoCount }) => photoCount),
+    interruptedCount: getCount('connection'),
+    failedRecordId: failedGroups[0]?.recordId ?? null,
+  };
 }
 
 /** A photo that was deleted during its upload stays pending, so that reviving it stores its key. */

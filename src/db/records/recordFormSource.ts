@@ -6,6 +6,7 @@ import type { Executor } from '../database';
 import { findDraft, getDraftKey } from '../drafts';
 import { listTrackedItems } from '../health/healthQueries';
 import { findOdometerContext } from '../odometer/odometerEntries';
+import { listRecordPhotos } from '../photos/photoQueries';
 import type { Stored } from '../syncedRows';
 import { findVehicleSummary } from '../vehicles/vehicleQueries';
 import { findLatestItemRecord, findRecord } from './recordQueries';
@@ -25,6 +26,8 @@ export interface RecordFormSource {
   suggestions: RecordSuggestions;
   /** The record that is being edited. */
   original: Stored<ServiceRecord> | null;
+  /** The photos of `original`. */
+  photoIds: string[];
   /** The item that the form was opened for, and its latest record. */
   preset: { itemKey: ItemKey; latestRecord: ServiceRecord | null } | null;
   draftKey: string;
@@ -53,6 +56,7 @@ export async function findRecordFormSource(
     )
     .sort(compareChecklistOrder);
   const presetItem = items.find(({ key }) => target.kind === 'new' && key === target.itemKey);
+  const photos = original ? await listRecordPhotos(executor, [original.id]) : [];
   const draftKey = original
     ? getDraftKey('editRecord', original.id)
     : getDraftKey('newRecord', vehicle.id);
@@ -64,6 +68,7 @@ export async function findRecordFormSource(
     items,
     suggestions: await listRecordSuggestions(executor, vehicle.id),
     original,
+    photoIds: photos.map(({ id }) => id),
     preset: presetItem ? await readPreset(executor, presetItem) : null,
     draftKey,
     draft: await findDraft(executor, draftKey),

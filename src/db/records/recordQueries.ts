@@ -4,7 +4,7 @@ import { convertOptionalFromMeters } from '@/domain/distance';
 import type { CalendarDate, DistanceUnit, ItemKey, ServiceRecord } from '@/domain/model';
 
 import type { Executor } from '../database';
-import { healthItems, recordItems, serviceRecords, vehicles } from '../schema';
+import { healthItems, photos, recordItems, serviceRecords, vehicles } from '../schema';
 import type { Stored } from '../syncedRows';
 import { recordRowColumns } from './recordAggregate';
 
@@ -22,6 +22,7 @@ export interface RecordView {
   unit: DistanceUnit;
   /** The names of the custom items among `record.itemKeys`, except for deleted ones. */
   customItemNames: Record<ItemKey, string>;
+  hasPhotos: boolean;
   cursor: RecordCursor;
 }
 
@@ -48,6 +49,11 @@ const CUSTOM_ITEM_NAMES = sql`(
   where ${isNull(healthItems.deletedAt)}
 )`.mapWith((json: string) => JSON.parse(json) as Record<ItemKey, string>);
 
+const HAS_PHOTOS = sql`exists (
+  select 1 from ${photos}
+  where ${photos.recordId} = ${serviceRecords.id} and ${isNull(photos.deletedAt)}
+)`.mapWith(Boolean);
+
 export async function listRecordViews(
   executor: Executor,
   query: { condition: SQL | undefined; limit: number; order?: SQL[] },
@@ -58,6 +64,7 @@ export async function listRecordViews(
       vehicleName: vehicles.name,
       unit: vehicles.unit,
       customItemNames: CUSTOM_ITEM_NAMES,
+      hasPhotos: HAS_PHOTOS,
     })
     .from(serviceRecords)
     // A cross join fixes the loop order, so that an index of the records supplies the sort order.

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import type { PhotoChanges } from '@/db/photos/photoWrites';
 import {
   MAX_NOTES_LENGTH,
   MAX_PART_NAME_LENGTH,
@@ -20,10 +21,8 @@ import {
 } from './recordFormValues';
 
 /** The form after parsing. */
-export interface RecordFormOutput extends Omit<
-  ServiceRecord,
-  'id' | 'vehicleId' | 'isPaidByPreviousOwner'
-> {
+export interface RecordFormOutput
+  extends PhotoChanges, Omit<ServiceRecord, 'id' | 'vehicleId' | 'isPaidByPreviousOwner'> {
   payer: Payer | null;
 }
 

@@ -29,6 +29,8 @@ export const recordFormValuesSchema = z.object({
   payer: z.enum(['owner', 'previousOwner']).nullable(),
   vendor: z.string(),
   notes: z.string(),
+  addedPhotoIds: z.array(z.string()),
+  removedPhotoIds: z.array(z.string()),
 });
 
 export type RecordFormValues = z.infer<typeof recordFormValuesSchema>;
@@ -84,6 +86,8 @@ function createNewValues(context: ValueContext, carried: CarriedFields | null): 
     payer: carried?.payer ?? null,
     vendor: carried?.vendor ?? latestRecord?.vendor ?? '',
     notes: '',
+    addedPhotoIds: [],
+    removedPhotoIds: [],
   };
 }
 
@@ -103,6 +107,8 @@ function createEditValues(context: ValueContext, record: ServiceRecord): RecordF
     payer: record.isPaidByPreviousOwner ? 'previousOwner' : ownPayer,
     vendor: record.vendor ?? '',
     notes: record.notes,
+    addedPhotoIds: [],
+    removedPhotoIds: [],
   };
 }
 

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useDiscardConfirmation, useToast } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
 
 import { useFieldSchemas } from '../form/useFieldSchemas';
@@ -40,6 +41,7 @@ export function useRecordForm(
 ): RecordFormState {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { photos } = useAccount();
   const fields = useFieldSchemas();
   const currentDate = useCurrentDate();
   const resolver = useMemo(
@@ -57,7 +59,14 @@ export function useRecordForm(
   });
 
   const closeDraft = useRecordDraft(session, form.subscribe);
-  const { discardSheet, leaveForm } = useDiscardConfirmation(hasChanges, closeDraft);
+  const { discardSheet, leaveForm } = useDiscardConfirmation(hasChanges, discardDraft);
+
+  async function discardDraft(): Promise<void> {
+    const addedPhotoIds = form.getValues('addedPhotoIds');
+    await closeDraft();
+    // A file that remains is deleted at the next start.
+    await photos.discardStagedFiles(addedPhotoIds).catch(noop);
+  }
 
   const submission = useRecordSubmission(session, ({ output, addsAnother }) => {
     const { date, vendor, payer } = output;
@@ -78,7 +87,7 @@ export function useRecordForm(
         return submission.submit({ output, addsAnother });
       })(),
     async startOver() {
-      await closeDraft();
+      await discardDraft();
       startSession();
     },
   };

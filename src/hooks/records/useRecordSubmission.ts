@@ -1,6 +1,7 @@
 import type { Executor } from '@/db/database';
 import { deleteDraft } from '@/db/drafts';
 import { checkOdometerEntry } from '@/db/odometer/odometerWarnings';
+import { savePhotoChanges } from '@/db/photos/photoWrites';
 import { saveRecordInUnit } from '@/db/records/recordWrites';
 import type { ServiceRecord } from '@/domain/model';
 import type { OdometerWarning } from '@/domain/odometer';
@@ -69,13 +70,14 @@ export function useRecordSubmission(
       const needsPayer = output.payer === null && isPayerAmbiguous(output, vehicle);
       return needsPayer ? { kind: 'payer', request } : null;
     },
-    async write(transaction, { output: { payer, ...fields } }) {
+    async write(transaction, { output: { payer, addedPhotoIds, removedPhotoIds, ...fields } }) {
       const isPaidByPreviousOwner = payer === 'previousOwner' && isPayerRelevant(fields, session);
       await saveRecordInUnit(
         transaction,
         { ...fields, id: recordId, revision, vehicleId: vehicle.id, isPaidByPreviousOwner },
         vehicle.unit,
       );
+      await savePhotoChanges(transaction, recordId, { addedPhotoIds, removedPhotoIds });
       await deleteDraft(transaction, draftKey);
     },
     onSaved,

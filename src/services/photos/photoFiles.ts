@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+const photoIdSchema = z.guid();
+
 /** React Native's `FormData` reads a file from its `uri`, where the standard one takes a `Blob`. */
 export type FormFile = Blob | { uri: string; name: string; type: string };
 
@@ -18,6 +22,12 @@ export interface PhotoFiles {
   getDirectory(storageId: string): PhotoDirectory;
 }
 
+export function isPhotoId(text: string): boolean {
+  return photoIdSchema.safeParse(text).success;
+}
+
+/** Throws unless `photoId` is a UUID, so that no id can name a file outside the directory. */
 export function getPhotoFileName(photoId: string): string {
+  if (!isPhotoId(photoId)) throw new Error(`photoId ${photoId} is not a UUID`);
   return `${photoId}.jpg`;
 }

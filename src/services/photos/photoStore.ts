@@ -1,5 +1,4 @@
 import { subDays } from 'date-fns';
-import { z } from 'zod';
 
 import type { Transaction } from '@/db/database';
 import {
@@ -52,11 +51,11 @@ export function createPhotoStore(scope: AccountScope): PhotoStore {
   }
 
   async function stageFile(photoId: string, bytes: Uint8Array): Promise<void> {
-    if (!z.guid().safeParse(photoId).success) throw new Error(`photoId ${photoId} is not a UUID`);
+    const fileName = getPhotoFileName(photoId);
     await database.write((transaction) => insertStagedPhoto(transaction, photoId));
     // A write after the account has been erased would create its directory again.
     if (signal.aborted) throw new Error(`The account closed before photo ${photoId} was written`);
-    await directory.writeFile(getPhotoFileName(photoId), bytes);
+    await directory.writeFile(fileName, bytes);
   }
 
   async function resolveUri(photoId: string): Promise<string | null> {

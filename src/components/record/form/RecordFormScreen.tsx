@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { OdometerWarningSheet } from '@/components/form/OdometerWarningSheet';
+import { AddPhotosField } from '@/components/photos/AddPhotosField';
+import { FormPhotos } from '@/components/photos/FormPhotos';
 import { Button, closeScreen, FormScreen, Notice } from '@/components/ui';
+import { usePhotoField } from '@/hooks/photos/usePhotoField';
 import { useRecordForm } from '@/hooks/records/useRecordForm';
 import type { RecordFormSession, StartSession } from '@/hooks/records/useRecordFormSession';
 
@@ -31,6 +34,9 @@ export function RecordFormScreen({
     session,
     startSession,
   );
+  const photoField = usePhotoField({ form, session });
+  // A save during the conversion would leave the picked photos out.
+  const isAddingPhotos = photoField.addingCount > 0;
 
   const footer = (
     <>
@@ -39,7 +45,7 @@ export function RecordFormScreen({
         {hasContent ? (
           <Button
             label={t('record.form.save')}
-            isLoading={submission.isSaving}
+            isLoading={submission.isSaving || isAddingPhotos}
             onPress={() => save({ addsAnother: false })}
           />
         ) : (
@@ -63,7 +69,12 @@ export function RecordFormScreen({
       <CategorySection form={form} />
       <ItemsSection form={form} session={session} />
       <CostsSection form={form} session={session} />
-      <VendorSection form={form} session={session} />
+      <VendorSection
+        form={form}
+        session={session}
+        trailing={<AddPhotosField field={photoField} />}
+      />
+      <FormPhotos field={photoField} />
       <FormTextField
         multiline
         control={form.control}
@@ -76,7 +87,7 @@ export function RecordFormScreen({
           variant="secondary"
           icon="duplicate-outline"
           label={t('record.form.saveAndAddAnother')}
-          disabled={!hasContent}
+          disabled={!hasContent || isAddingPhotos}
           onPress={() => save({ addsAnother: true })}
         />
       )}

@@ -1,26 +1,37 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
+import { spacing } from '@/theme';
 
 import { SuggestionChips } from './SuggestionChips';
 
-export function VendorSection({ form, session }: RecordSectionProps): ReactElement {
+interface VendorSectionProps extends RecordSectionProps {
+  /** A narrow field that shares the row, and wraps below it when the row is too narrow. */
+  trailing: ReactNode;
+}
+
+export function VendorSection({ form, session, trailing }: VendorSectionProps): ReactElement {
   const { t } = useTranslation();
   const vendor = useWatch({ control: form.control, name: 'vendor' });
   return (
     <View>
-      <FormTextField
-        control={form.control}
-        name="vendor"
-        label={t('record.field.vendor')}
-        placeholder={t('record.form.vendorPlaceholder')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <View style={styles.row}>
+        <View style={styles.vendor}>
+          <FormTextField
+            control={form.control}
+            name="vendor"
+            label={t('record.field.vendor')}
+            placeholder={t('record.form.vendorPlaceholder')}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </View>
+        {trailing}
+      </View>
       <SuggestionChips
         names={session.suggestions.vendors}
         text={vendor}
@@ -29,3 +40,8 @@ export function VendorSection({ form, session }: RecordSectionProps): ReactEleme
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  vendor: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});

@@ -1,0 +1,6 @@
+import { usePickerRecovery } from '@/hooks/photos/usePickerRecovery';
+
+export function PickerRecovery(): null {
+  usePickerRecovery();
+  return null;
+}
