@@ -20,9 +20,10 @@ export async function upsertRows<Table extends SQLiteTable>(
   const columnValues = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
   for (const batch of chunk<Record<string, unknown>>(rows, ROWS_PER_STATEMENT)) {
     const tuples = JSON.stringify(batch.map((row) => columns.map(([key]) => row[key])));
-    await transaction.run(
-      sql`insert or replace into ${table} (${columnNames}) select ${columnValues} from json_each(${tuples})`,
-    );
+    // Without `materialized`, json_each renders `value` again for each column.
+    await transaction.run(sql`
+      with tuples as materialized (select value from json_each(${tuples}))
+      insert or replace into ${table} (${columnNames}) select ${columnValues} from tuples`);
   }
 }
 
