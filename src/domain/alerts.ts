@@ -44,10 +44,13 @@ export interface UpcomingAlert extends Alert {
   date: CalendarDate;
 }
 
+/** `corrected` means that the item is no longer due although its service cycle is unchanged. */
+type Resolution = 'serviced' | 'sold' | 'corrected';
+
 export interface NotificationEntry extends DueItem {
   notification: Notification;
-  /** True once the item was serviced, the cause corrected or the vehicle sold. */
-  isResolved: boolean;
+  /** Null while the alert still holds. */
+  resolution: Resolution | null;
 }
 
 export function getAlertKey({ vehicleId, itemKey, kind, cycleId }: AlertIdentity): string {
@@ -100,6 +103,16 @@ export function listUpcomingAlerts(
     }));
 }
 
+function findResolution(
+  state: VehicleState,
+  item: ItemHealth,
+  { cycleId, kind }: Notification,
+): Resolution | null {
+  if (getCycleId(item) !== cycleId) return 'serviced';
+  if (item.status !== 'overdue' && item.status !== kind) return 'corrected';
+  return isOwned(state) ? null : 'sold';
+}
+
 /** Keeps the order of `notifications`, and omits those whose item is deleted or not applicable. */
 export function listNotificationEntries(
   states: VehicleState[],
@@ -110,13 +123,15 @@ export function listNotificationEntries(
     const state = statesByVehicleId.get(notification.vehicleId);
     const item = state?.health.items.find(({ key }) => key === notification.itemKey);
     if (state === undefined || item === undefined) return [];
-    const isDue = item.status === 'overdue' || item.status === notification.kind;
-    const isResolved = !isOwned(state) || !isDue || getCycleId(item) !== notification.cycleId;
-    return [{ notification, vehicle: state.vehicle, item, isResolved }];
+    const resolution = findResolution(state, item, notification);
+    return [{ notification, vehicle: state.vehicle, item, resolution }];
   });
 }
 
-/** An unread notification is withdrawn once resolved. A read one stays as history for a year. */
+/**
+ * An unread notification is withdrawn once resolved, and a read one stays as history for a year.
+ * A corrected one goes even if read, because it would block the real alert of its cycle.
+ */
 export function listRetainedNotifications(
   states: VehicleState[],
   notifications: Notification[],
@@ -125,8 +140,9 @@ export function listRetainedNotifications(
   const retentionStart = addDays(currentDate, -RESOLVED_NOTIFICATION_RETENTION_DAYS);
   return listNotificationEntries(states, notifications)
     .filter(
-      ({ notification: { readAt }, isResolved }) =>
-        !isResolved || (readAt !== null && readAt >= retentionStart),
+      ({ notification: { readAt }, resolution }) =>
+        resolution === null ||
+        (resolution !== 'corrected' && readAt !== null && readAt >= retentionStart),
     )
     .map(({ notification }) => notification);
 }

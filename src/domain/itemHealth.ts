@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from './calendarDate';
+import { addDays, countDaysBetween, MAX_CALENDAR_DATE } from './calendarDate';
 import type { ServiceIntervals } from './generalGuidance';
 import type { CalendarDate, HealthItem } from './model';
 
@@ -157,7 +157,9 @@ export function getLimitingProgress(
 
 /** Lists the future status changes that follow from the calendar alone, earliest first. */
 export function listStatusChanges({ calendar, status }: ItemHealth): StatusChange[] {
-  if (calendar === null || status === 'overdue') return [];
+  // No calendar date follows `MAX_CALENDAR_DATE`.
+  if (calendar === null || calendar.dueDate === MAX_CALENDAR_DATE || status === 'overdue')
+    return [];
   const { dueDate, intervalDays } = calendar;
   const overdueChange: StatusChange = { date: addDays(dueDate, 1), status: 'overdue' };
   if (status === 'due_soon') return [overdueChange];

@@ -22,7 +22,8 @@ export function NotificationRow({ entry, onPress }: NotificationRowProps): React
   const { colors } = useTheme();
   const formatter = useFormatter();
   const currentDate = useCurrentDate();
-  const { notification, vehicle, item, isResolved } = entry;
+  const { notification, vehicle, item, resolution } = entry;
+  const isResolved = resolution !== null;
   const isUnread = notification.readAt === null;
   const title = formatAlertTitle(t, item, notification.kind);
   const detail = isResolved

@@ -81,6 +81,18 @@ describe('alerts', () => {
     expect(await app.listDeliveredTitles()).toEqual(['Oil overdue', 'Oil overdue']);
   });
 
+  it('fire when the item is really due, after a typo whose alert was read', async () => {
+    const vehicleId = await seedOilWear(app.database, {}, 100);
+    const reading = await seedReading(app.database, vehicleId, 500_100);
+    await markAllRead();
+    await app.database.write((transaction) => deleteReadings(transaction, [reading.id]));
+    expect(await listScheduled()).toHaveLength(2);
+
+    await seedReading(app.database, vehicleId, 60_300);
+
+    expect(await app.listDeliveredTitles()).toEqual(['Oil overdue', 'Oil overdue']);
+  });
+
   it('stay for a year after a service if they were read', async () => {
     const vehicle = await seedVehicle(app.database);
     await seedRecord(app.database, vehicle.id, { itemKeys: ['battery'], date: '2020-01-01' });
@@ -169,6 +181,13 @@ describe('scheduled alerts', () => {
       ['Öl bald fällig', new Date('2027-10-30T09:00:00')],
       ['Öl überfällig', new Date('2028-01-12T09:00:00')],
     ]);
+  });
+
+  it('omit an item that is due on the last calendar date', async () => {
+    const vehicle = await seedVehicle(app.database);
+    await seedCustomItem(app.database, vehicle.id, { initialDueDate: '9999-12-31' });
+
+    expect(await listScheduled()).toEqual([]);
   });
 
   it('are the nearest 60', async () => {
