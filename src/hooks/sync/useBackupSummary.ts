@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
