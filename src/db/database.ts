@@ -26,7 +26,11 @@ export interface Transaction extends Executor {
 
 /** Operations run one at a time, so calling `read` or `write` inside an operation deadlocks. */
 export interface Database {
-  read<Result>(operation: (executor: Executor) => Promise<Result>): Promise<Result>;
+  /** Rejects without running `operation` if `signal` aborts while it is queued. */
+  read<Result>(
+    operation: (executor: Executor) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result>;
   /** With `deferredTopics`, the changed topics are added to it for a later `publish`. */
   write<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
@@ -67,7 +71,11 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   }
 
   return {
-    read: (operation) => mutex.runExclusive(() => operation(executor)),
+    read: (operation, signal) =>
+      mutex.runExclusive(() => {
+        if (signal?.aborted) throw new Error('The read was aborted while it was queued');
+        return operation(executor);
+      }),
 
     async write(operation, deferredTopics) {
       const topics = new Set<ChangeTopic>();

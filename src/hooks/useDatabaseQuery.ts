@@ -18,6 +18,8 @@ interface DatabaseQueryOptions<Result> {
   isEnabled?: boolean;
   /** Shows the result of the previous key while the next one loads. */
   keepsPreviousResult?: boolean;
+  /** For a key that changes with each keystroke: an unused key is neither read nor cached. */
+  isTransient?: boolean;
 }
 
 export function useDatabaseQuery<Result>({
@@ -26,13 +28,16 @@ export function useDatabaseQuery<Result>({
   topics = ['ledger'],
   isEnabled = true,
   keepsPreviousResult = false,
+  isTransient = false,
 }: DatabaseQueryOptions<Result>): UseQueryResult<Result> {
   const { database } = useAccount();
   return useQuery({
     queryKey: key,
-    queryFn: () => database.read(read),
+    // TanStack Query cancels an unused query only if its function has accessed `signal`.
+    queryFn: (context) => database.read(read, isTransient ? context.signal : undefined),
     meta: { topics },
     staleTime: Infinity,
+    ...(isTransient && { gcTime: 0 }),
     enabled: isEnabled,
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
   });

@@ -13,11 +13,13 @@ export function listCoveredItems(
   t: TFunction,
   { record, customItemNames }: NamedRecord,
 ): { key: ItemKey; name: string }[] {
-  const items = [
-    ...STANDARD_ITEM_KEYS.map((key) => ({ key, name: t(`health.items.${key}`) })),
-    ...Object.entries(customItemNames).map(([key, name]) => ({ key, name })),
+  const isCovered = (key: ItemKey): boolean => record.itemKeys.includes(key);
+  return [
+    ...STANDARD_ITEM_KEYS.filter(isCovered).map((key) => ({ key, name: t(`health.items.${key}`) })),
+    ...Object.entries(customItemNames)
+      .map(([key, name]) => ({ key, name }))
+      .filter(({ key }) => isCovered(key)),
   ];
-  return items.filter((item) => record.itemKeys.includes(item.key));
 }
 
 export function formatRecordTitle(t: TFunction, namedRecord: NamedRecord): string {

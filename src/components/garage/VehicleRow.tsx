@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
 /** The compact form of `VehicleCard`, for a fleet and for sold vehicles. */
-export function VehicleRow({ summary }: { summary: VehicleHealthSummary }): ReactElement {
+export const VehicleRow = memo(function VehicleRow({
+  summary,
+}: {
+  summary: VehicleHealthSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatMoney, formatRate } = useFormatter();
   const { describeKnownCount } = useHealthPhrases();
@@ -54,7 +58,7 @@ export function VehicleRow({ summary }: { summary: VehicleHealthSummary }): Reac
       </View>
     </ListItem>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +21,11 @@ interface RecordRowProps {
 }
 
 /** A row for a `ListGroup`. It opens Record Detail. */
-export function RecordRow({ view, showsVehicle, isYearHidden }: RecordRowProps): ReactElement {
+export const RecordRow = memo(function RecordRow({
+  view,
+  showsVehicle,
+  isYearHidden,
+}: RecordRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const currentDate = useCurrentDate();
@@ -51,7 +55,7 @@ export function RecordRow({ view, showsVehicle, isYearHidden }: RecordRowProps):
       )}
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { marginTop: spacing.xs },

@@ -45,8 +45,8 @@ export function useHistoryPages(filter: HistoryFilter): HistoryPages {
   const queryKey = useMemo(() => ['historyPages', filter], [filter]);
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) =>
-      database.read((executor) => readHistoryPage(executor, filter, pageParam)),
+    queryFn: ({ pageParam, signal }) =>
+      database.read((executor) => readHistoryPage(executor, filter, pageParam), signal),
     initialPageParam: null as PageRequest | null,
     getNextPageParam: (page) => page.olderPage,
     getPreviousPageParam: (page) => page.newerPage,
@@ -104,6 +104,7 @@ export function useHistorySummary(
   return useDatabaseQuery({
     key: ['historySummary', filter, unit],
     keepsPreviousResult: true,
+    isTransient: true,
     async read(executor): Promise<HistorySummary> {
       const totals = await readHistoryTotals(executor, filter);
       if (startDate === null && endDate === null) return { ...totals, distance: null, unit };

@@ -1,15 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
 import type { HistoryFilter } from '@/db/records/historyFilter';
 import { isCalendarDate } from '@/domain/calendarDate';
 import { RECORD_CATEGORIES, type CalendarDate, type RecordCategory } from '@/domain/model';
 import { ALL_TIME, identifyPeriod, resolvePeriod, type Period } from '@/domain/period';
-
-const SEARCH_DELAY_MS = 150;
 
 /** What the user has chosen in History. */
 export interface HistorySelection {
@@ -27,7 +24,7 @@ export const EMPTY_SELECTION: HistorySelection = {
 interface HistoryFilterState {
   selection: HistorySelection;
   updateSelection: (changes: Partial<HistorySelection>) => void;
-  /** The selection as a query. Its search text follows the field after a short delay. */
+  /** The selection as a query. */
   filter: HistoryFilter;
   isFiltered: boolean;
 }
@@ -56,7 +53,7 @@ export function useHistoryFilter(vehicleId: string | undefined): HistoryFilterSt
     ),
   }));
   const { category, period } = selection;
-  const [text] = useDebounce(selection.searchText.trim(), SEARCH_DELAY_MS);
+  const text = selection.searchText.trim();
 
   const filter = useMemo<HistoryFilter>(
     () => ({

@@ -27,6 +27,9 @@ export function refreshQueriesOnWrite(queryClient: QueryClient, database: Databa
     queryClient.removeQueries({
       predicate: (query) => predicate(query) && query.getObserversCount() === 0,
     });
-    void queryClient.invalidateQueries({ predicate });
+    // Reads run one at a time, and the newest queries are those of the screen on top.
+    for (const { queryKey } of queryClient.getQueryCache().findAll({ predicate }).reverse()) {
+      void queryClient.invalidateQueries({ queryKey, exact: true });
+    }
   });
 }
