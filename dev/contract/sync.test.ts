@@ -17,10 +17,10 @@ import { type DjangoServer, startDjangoServer } from '../django/djangoServer';
 import { openNodeConnection } from '../fakes/nodeSqlite';
 import { createSyncSender, createTestEngine, listAllRows } from '../sync/syncClient';
 import { buildRecord, seedRecord, seedVehicle, TEST_DATE } from '../testing/builders';
+import { runUntilKilled } from '../testing/killedProcess';
 import { openTestDatabase } from '../testing/testDatabase';
 import { signInByCode } from '../tools/apiServer';
-import { runCommand } from '../tools/commands';
-import { createTemporaryDirectory, DEV_DIRECTORY } from '../tools/paths';
+import { createTemporaryDirectory } from '../tools/paths';
 
 let server: DjangoServer;
 
@@ -42,11 +42,7 @@ async function createAccount() {
     syncPhone,
     restoreNewPhone: async () => syncPhone(await openTestDatabase()),
     async syncUntilKilled(filePath: string): Promise<Database> {
-      const script = path.join(DEV_DIRECTORY, 'sync/killedSyncProcess.ts');
-      const nodeArguments = ['--import', 'tsx', script, filePath, server.url, accessToken];
-      await expect(
-        runCommand({ file: process.execPath, arguments: nodeArguments }),
-      ).rejects.toThrow('SIGKILL');
+      await runUntilKilled('sync.ts', [filePath, server.url, accessToken]);
       return openTestDatabase(openNodeConnection(filePath));
     },
   };
