@@ -50,7 +50,7 @@ const FIELDS = Object.keys(CSV_COLUMNS) as CsvField[];
 function formatRows(rows: CsvRow[], decimalMark: DecimalMark): string {
   const table = rows.map((row) => FIELDS.map((field) => escapeFormulas(String(row[field] ?? ''))));
   const delimiter = decimalMark === ',' ? ';' : ',';
-  return rows.length === 0 ? '' : Papa.unparse(table, { delimiter, newline: LINE_END }) + LINE_END;
+  return Papa.unparse(table, { delimiter, newline: LINE_END }) + LINE_END;
 }
 
 /** Its date and odometer are those of the purchase. */
@@ -115,6 +115,7 @@ async function exportVehicle(
   const counts = { recordCount: 0, readingCount: 0 };
 
   async function appendRows(rows: CsvRow[]): Promise<void> {
+    if (rows.length === 0) return;
     const vehicleCells = { vehicle: vehicle.name, unit: vehicle.unit, vehicleId: vehicle.id };
     const completeRows = rows.map((row) => ({ ...row, ...vehicleCells }));
     await options.appendText(formatRows(completeRows, options.decimalMark));

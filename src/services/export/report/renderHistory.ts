@@ -5,42 +5,45 @@ import { getYear } from '@/domain/calendarDate';
 import type { ServiceRecord } from '@/domain/model';
 import { calculatePartTotal, calculateTotalAdjustment, sumAmounts } from '@/domain/money';
 import { formatPeriod } from '@/i18n/periodPhrases';
-import { formatRecordTitle, listCoveredItems } from '@/i18n/recordPhrases';
+import { formatRecordTitle } from '@/i18n/recordPhrases';
 
 import { type Markup, markup } from './markup';
 import type { Receipt, Report } from './reportModel';
 
-function renderCostLines({ t, formatter }: Report, record: ServiceRecord): Markup[] {
-  if (record.parts.length === 0 && record.laborMinor === 0) return [];
+/** The lines below a title list every part. */
+const MAX_TITLE_PART_COUNT = 3;
 
+/** Without costs, only the parts. */
+function listLines({ t, formatter, includesCosts }: Report, record: ServiceRecord) {
   const partLines = record.parts.map((part) => ({
     label:
       part.quantity > 1 ? `${formatter.formatInteger(part.quantity)} × ${part.name}` : part.name,
     amountMinor: calculatePartTotal(part),
   }));
+  if (!includesCosts || (partLines.length === 0 && record.laborMinor === 0)) return partLines;
+
   const otherLines = [
     { label: t('record.field.labor'), amountMinor: record.laborMinor },
     { label: t('record.field.adjustment'), amountMinor: calculateTotalAdjustment(record) },
-  ].filter(({ amountMinor }) => amountMinor !== 0);
-  return [...partLines, ...otherLines].map(
-    ({ label, amountMinor }) =>
-      markup`<div class="line"><span>${label}</span><span class="nowrap">${formatter.formatMoney(amountMinor)}</span></div>`,
-  );
+  ];
+  return [...partLines, ...otherLines.filter(({ amountMinor }) => amountMinor !== 0)];
 }
 
-function renderPartLines({ formatter }: Report, record: ServiceRecord): Markup[] {
-  return record.parts.map(
-    ({ name, quantity }) =>
-      markup`<div class="line">${quantity > 1 && `${formatter.formatInteger(quantity)} × `}${name}</div>`,
-  );
+function renderLines(report: Report, record: ServiceRecord, title: string): Markup[] {
+  const lines = listLines(report, record);
+  if (lines.length === 1 && lines[0]?.label === title) return [];
+
+  return lines.map(({ label, amountMinor }) => {
+    const amount = report.includesCosts && report.formatter.formatMoney(amountMinor);
+    return markup`<div class="line"><span>${label}</span><span class="nowrap">${amount}</span></div>`;
+  });
 }
 
 function renderRecord(report: Report, view: RecordView, receipts: Receipt[]): Markup {
   const { t, formatter, includesCosts } = report;
   const { record, unit } = view;
-  // A title can be shortened, so the items are listed in full instead.
-  const itemNames = listCoveredItems(t, view).map(({ name }) => name);
-  const title = itemNames.length > 0 ? itemNames.join(', ') : formatRecordTitle(t, view);
+  const titleParts = record.parts.slice(0, MAX_TITLE_PART_COUNT);
+  const title = formatRecordTitle(t, { ...view, record: { ...record, parts: titleParts } });
   const categoryName = t(`record.category.${record.category}`);
   const facts = [
     categoryName !== title && categoryName,
@@ -59,7 +62,7 @@ function renderRecord(report: Report, view: RecordView, receipts: Receipt[]): Ma
     <td>
       <strong>${title}</strong>
       <div class="subtle">${facts.filter(Boolean).join(' · ')}</div>
-      ${includesCosts ? renderCostLines(report, record) : renderPartLines(report, record)}
+      ${renderLines(report, record, title)}
       ${record.notes !== '' && record.notes !== title && markup`<p class="notes">${record.notes}</p>`}
     </td>
     ${includesCosts && markup`<td class="amount"><strong>${record.isPaidByPreviousOwner ? `(${total})` : total}</strong></td>`}

@@ -97,7 +97,7 @@ export function renderStyles({ width, height, margin }: PageLayout): Markup {
       .total td { border-bottom: 0; font-weight: 700; text-align: right; }
 
       .receipts { margin-top: 0; break-before: page; }
-      .receipt-row { display: flex; justify-content: space-between; padding-top: 10pt; break-inside: avoid; }
+      .receipt-row { display: flex; justify-content: space-between; padding: 10pt 1pt 0 0; break-inside: avoid; }
       figure { width: 49%; }
       figcaption { overflow: hidden; font-size: 8pt; text-overflow: ellipsis; white-space: nowrap; }
       .frame {
