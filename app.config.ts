@@ -61,6 +61,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // An iOS backup includes the database files, which only AsyncStorage maps to their accounts.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APPLICATION_ID,
@@ -68,6 +70,15 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: PRIMARY_COLOR,
+    },
+  },
+  locales: {
+    de: {
+      ios: {
+        NSCameraUsageDescription: 'Odoledger nutzt die Kamera, um deine Belege zu fotografieren.',
+        NSPhotoLibraryUsageDescription:
+          'Odoledger öffnet deine Fotos, um Belege an einen Eintrag anzuhängen.',
+      },
     },
   },
   plugins: [

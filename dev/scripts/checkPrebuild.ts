@@ -109,6 +109,11 @@ function checkIosProject(readFile: ReadFile): void {
   assert.ok(infoPlist.includes('<string>odoledger</string>'), 'Info.plist lacks the URL scheme.');
   assert.deepEqual(listMatches(infoPlist, /<key>(\w+UsageDescription)</g), EXPECTED_IOS_USAGE_KEYS);
   assert.doesNotMatch(infoPlist, /NSSupportsLiveActivities|<string>(fetch|remote-notification)</);
+  assert.match(infoPlist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  assert.match(
+    readFile('ios/Odoledger/Supporting/de.lproj/InfoPlist.strings'),
+    /NSCameraUsageDescription/,
+  );
 
   assert.ok(
     readFile('ios/Odoledger.xcodeproj/project.pbxproj').includes(
