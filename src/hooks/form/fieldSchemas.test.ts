@@ -19,6 +19,7 @@ describe('field schemas', () => {
     ['01/11/2027', '2027-01-11', schemas.pastDate],
     ['01/12/2027', '2027-01-12', schemas.date],
     [' Main Street ', 'Main Street', schemas.text(11)],
+    ['Tir\0es 🚗\ud83d', 'Tires 🚗', schemas.text(8)],
     [' ', null, allowBlank(schemas.amount)],
     ['0', 0, allowBlank(schemas.odometer)],
   ])('parse "%s" as %s', (text, expected, schema) => {

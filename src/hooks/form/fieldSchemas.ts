@@ -39,6 +39,9 @@ export interface FieldSchemaContext {
 
 const EXAMPLE_AMOUNT_MINOR = 4995;
 
+/** SQLite on iOS ends text at a NUL, and an unpaired surrogate is read back as three characters. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
 function createParsingSchema<Value, ErrorCode extends string>(
   parse: (text: string) => ParseResult<Value, ErrorCode>,
   getMessage: (error: ErrorCode) => string,
@@ -95,6 +98,7 @@ export function createFieldSchemas(context: FieldSchemaContext): FieldSchemas {
     text: (maxLength) =>
       z
         .string()
+        .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
         .trim()
         .min(1, t('validation.required'))
         .max(maxLength, t('validation.tooLong', { limit: formatter.formatInteger(maxLength) })),
