@@ -3,8 +3,10 @@ import { memoize, uniq } from 'es-toolkit';
 import type { Transaction } from '@/db/database';
 import { saveHealthItems } from '@/db/health/healthItemWrites';
 import { listTrackedItems } from '@/db/health/healthQueries';
+import { buildBlankCustomItem } from '@/domain/customItems';
 import { MAX_ITEM_NAME_LENGTH } from '@/domain/limits';
 import type { HealthItem, ItemKey } from '@/domain/model';
+import { normalizeSearchText } from '@/domain/searchText';
 
 import { deriveRowId } from './plan/identity';
 import type { RecordDraft, VehiclePlan } from './plan/planTypes';
@@ -23,24 +25,23 @@ export async function prepareCustomItems(
   { vehicle, records }: VehiclePlan,
 ): Promise<CustomItemLinks> {
   const existingItems = await listTrackedItems(transaction, vehicle.id);
-  const keysByName = new Map(existingItems.flatMap(({ name, key }) => (name ? [[name, key]] : [])));
+  const existingIds = new Set(existingItems.map(({ id }) => id));
+  const keysByName = new Map(
+    existingItems.flatMap(({ name, key }) => (name ? [[normalizeSearchText(name), key]] : [])),
+  );
 
-  const newItems = uniq(records.flatMap((record) => record.customItemNames))
-    .filter((name) => !keysByName.has(name))
-    .map((name): HealthItem => {
-      const id = deriveRowId(vehicle.id, `item|${name}`);
-      keysByName.set(name, id);
-      return {
-        id,
-        key: id,
-        vehicleId: vehicle.id,
-        name: truncateText(name, MAX_ITEM_NAME_LENGTH),
-        intervalDistance: null,
-        intervalDays: null,
-        source: 'general',
-        initialDueDate: null,
-      };
+  const newItems: HealthItem[] = [];
+  for (const name of uniq(records.flatMap((record) => record.customItemNames))) {
+    if (keysByName.has(normalizeSearchText(name))) continue;
+    const id = deriveRowId(vehicle.id, `item|${name}`);
+    keysByName.set(normalizeSearchText(name), id);
+    // An item from an earlier import may have another name by now.
+    if (existingIds.has(id)) continue;
+    newItems.push({
+      ...buildBlankCustomItem(id, vehicle.id),
+      name: truncateText(name, MAX_ITEM_NAME_LENGTH),
     });
+  }
   await saveHealthItems(transaction, newItems);
 
   const labeledKeys = [...keysByName].map(([name, key]) => ({ key, label: normalizeLabel(name) }));
@@ -55,7 +56,7 @@ export async function prepareCustomItems(
     getItemKeys: ({ itemKeys, customItemNames, description }) =>
       uniq([
         ...itemKeys,
-        ...customItemNames.flatMap((name) => keysByName.get(name) ?? []),
+        ...customItemNames.flatMap((name) => keysByName.get(normalizeSearchText(name)) ?? []),
         ...(labeledKeys.length > 0 ? findDescribedKeys(description) : []),
       ]),
   };

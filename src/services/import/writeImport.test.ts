@@ -1,7 +1,6 @@
 import path from 'node:path';
 
 import { sql } from 'drizzle-orm';
-import { execaNode } from 'execa';
 import { describe, expect, it } from 'vitest';
 
 import type { Database } from '@/db/database';
@@ -19,6 +18,7 @@ import { seedRecord, seedVehicle, TEST_DATE } from '../../../dev/testing/builder
 import { failWrites } from '../../../dev/testing/databaseFaults';
 import { importContent, planContent } from '../../../dev/testing/importFiles';
 import { FUELIO_CSV, generateSheet, SHEET_CSV } from '../../../dev/testing/importFixtures';
+import { runUntilKilled } from '../../../dev/testing/killedProcess';
 import { openTestDatabase } from '../../../dev/testing/testDatabase';
 import { createTemporaryDirectory } from '../../../dev/tools/paths';
 import { writeImport } from './writeImport';
@@ -83,6 +83,37 @@ describe('an import', () => {
     expect((await readRecords(database))[0]).toMatchObject({
       notes: 'Tire rotation',
       itemKeys: [id],
+    });
+  });
+
+  describe('with a custom item from an earlier import', () => {
+    const buildCsv = (date: string, itemName: string) =>
+      `Type,Vehicle,Date,Renewed items,Total,Paid by\nrecord,Van,${date},custom: ${itemName},5,me`;
+    const listCustomItems = async (database: Database) =>
+      (await database.read(listTrackedItems)).filter(({ name }) => name !== null);
+
+    it('keeps the name and interval that the owner has given it since', async () => {
+      const database = await openTestDatabase();
+      await importContent(database, buildCsv('2025-01-15', 'Timing belt'));
+      const [{ lastService, ...item }] = await listCustomItems(database);
+      await database.write((transaction) =>
+        saveHealthItems(transaction, [{ ...item, name: 'Cambelt', intervalDays: 730 }]),
+      );
+
+      await importContent(database, buildCsv('2026-01-15', 'Timing belt'));
+
+      expect(await listCustomItems(database)).toMatchObject([
+        { name: 'Cambelt', intervalDays: 730, lastService: { date: '2026-01-15' } },
+      ]);
+    });
+
+    it('creates no second item for a name in another case', async () => {
+      const database = await openTestDatabase();
+      await importContent(database, buildCsv('2025-01-15', 'Timing belt'));
+
+      await importContent(database, buildCsv('2026-01-15', 'TIMING BELT'));
+
+      expect(await listCustomItems(database)).toMatchObject([{ name: 'Timing belt' }]);
     });
   });
 
@@ -259,14 +290,9 @@ describe('an import that does not finish', () => {
     await earlierDatabase.close();
     const content = generateSheet(2000);
 
-    const { signal } = await execaNode('dev/testing/killedImport.ts', [databasePath], {
-      nodeOptions: ['--import', 'tsx'],
-      input: content,
-      reject: false,
-    });
+    await runUntilKilled('import.ts', [databasePath, '2000']);
 
     const database = await openTestDatabase(openNodeConnection(databasePath));
-    expect(signal).toBe('SIGKILL');
     expect(await database.read((executor) => executor.all(sql`pragma integrity_check`))).toEqual([
       ['ok'],
     ]);
