@@ -11,10 +11,6 @@ function findVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
-function syncNow({ page }: PreviewApp): Promise<void> {
-  return page.evaluate(() => devControls.getAccount().sync.runSync());
-}
-
 async function renameCivic(app: PreviewApp, name: string): Promise<void> {
   await app.navigate(`${CIVIC_PATH}/edit`);
   await fillField(app.page, 'Name', name);
@@ -25,7 +21,7 @@ async function renameCivic(app: PreviewApp, name: string): Promise<void> {
 test.beforeEach(async ({ app, secondApp }) => {
   const email = await app.signIn();
   await app.loadDataset('sample');
-  await syncNow(app);
+  await app.runSync();
   await secondApp.signIn(email);
   await expect(findVisibleText(secondApp.page, 'Daily Civic')).toBeVisible();
 });
@@ -52,7 +48,7 @@ test('offline edits on both phones end in Review, where either can win', async (
   await secondApp.setDevState({ isOnline: false });
   await renameCivic(secondApp, 'Offline name');
   await renameCivic(app, 'Online name');
-  await syncNow(app);
+  await app.runSync();
 
   await secondApp.setDevState({ isOnline: true });
 
@@ -77,7 +73,7 @@ test('a record saved offline for a deleted vehicle can bring the vehicle back', 
   await expect(civicCard).not.toContainText('Oil overdue');
   const cardText = await civicCard.textContent();
   await page.evaluate(() => devControls.deleteAllVehicles());
-  await syncNow(app);
+  await app.runSync();
 
   await secondApp.setDevState({ isOnline: true });
   await pressButton(page, 'Review');

@@ -44,6 +44,16 @@ describeContract('/photos', (api) => {
     expect((await uploadPhoto(client, { photoId })).data).toEqual({ remoteKey: photoId });
   });
 
+  test('HEAD tells whether a photo is stored', async () => {
+    const { client } = await api.signIn();
+    const photoId = randomUUID();
+    expect((await client.head(`/photos/${photoId}`)).status).toBe(404);
+
+    await uploadPhoto(client, { photoId });
+
+    expect((await client.head(`/photos/${photoId}`)).status).toBe(200);
+  });
+
   test('a deleted photo is not_found', async () => {
     const { client } = await api.signIn();
     const url = `/photos/${(await uploadPhoto(client)).data.remoteKey}`;

@@ -48,6 +48,11 @@ export class PreviewApp {
     return this.page.evaluate((value) => devControls.navigate(value), path);
   }
 
+  /** Resolves once the outbox is sent and the server's changes are stored. */
+  runSync(): Promise<void> {
+    return this.page.evaluate(() => devControls.getAccount().sync.runSync());
+  }
+
   setSettings(changes: Partial<Settings>): Promise<void> {
     return this.page.evaluate(
       (value) => void devControls.runtime.settings.setState(value),

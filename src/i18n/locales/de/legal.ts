@@ -48,7 +48,7 @@ export const legal: Translation<'legal'> = {
       },
       deletion: {
         title: 'Export und Löschung',
-        body: 'Du kannst dein ganzes Serviceheft jederzeit in den Einstellungen exportieren. Ein gelöschter Eintrag bleibt 30 Tage in der Sicherung wiederherstellbar, oder solange er zur Prüfung aufgeführt ist. Wenn du dein Konto löschst, werden seine Daten vom Server und von dem Handy entfernt, auf dem du es löschst. Auf jedem anderen Handy löschst du die Kopie, indem du die App entfernst.',
+        body: 'Du kannst dein ganzes Serviceheft jederzeit in den Einstellungen exportieren. Ein gelöschter Eintrag bleibt 30 Tage in der Sicherung wiederherstellbar, oder solange er zur Prüfung aufgeführt ist. Hatte er ein nie hochgeladenes Foto, behält dein Handy es ebenso lange. Ein Foto, das du aus einem Eintrag entfernst, lässt sich nicht wiederherstellen. Wenn du dein Konto löschst, werden seine Daten vom Server und von dem Handy entfernt, auf dem du es löschst. Auf jedem anderen Handy löschst du die Kopie, indem du die App entfernst.',
       },
     },
   },

@@ -63,7 +63,7 @@ export const photos: Translation<'photos'> = {
     missing: {
       title: 'Dieses Foto ist nicht verfügbar',
       message:
-        'Es liegt weder auf diesem Handy noch in deiner Sicherung. Wenn ein anderes Handy es hat, öffne Odoledger dort.',
+        'Es liegt weder auf diesem Handy noch in deiner Sicherung. Ein Foto von einem anderen Handy erscheint, sobald es dort hochgeladen wurde.',
     },
     downloadFailed: {
       title: 'Dieses Foto ließ sich nicht laden',

@@ -46,7 +46,7 @@ export const legal = {
       },
       deletion: {
         title: 'Export and deletion',
-        body: 'You can export your whole log from Settings at any time. A deleted entry stays recoverable in the backup for 30 days, or for as long as it is listed under Review. Deleting your account removes its data from the server and from the phone that you delete it on. On any other phone, remove the app to erase its copy.',
+        body: 'You can export your whole log from Settings at any time. A deleted entry stays recoverable in the backup for 30 days, or for as long as it is listed under Review. If it had a photo that was never uploaded, your phone keeps that photo for the same time. A photo that you remove from a record cannot be recovered. Deleting your account removes its data from the server and from the phone that you delete it on. On any other phone, remove the app to erase its copy.',
       },
     },
   },

@@ -55,7 +55,7 @@ export const photos = {
     missing: {
       title: 'This photo is not available',
       message:
-        'It is neither on this phone nor in your backup. If another phone has it, open Odoledger there.',
+        'It is neither on this phone nor in your backup. A photo from another phone appears once that phone has uploaded it.',
     },
     downloadFailed: {
       title: 'This photo could not be downloaded',
