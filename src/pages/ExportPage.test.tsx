@@ -66,6 +66,7 @@ describe('Export', () => {
 
     await press(/^Vehicle/);
     await press('Daily Civic', 'radio');
+    await press('All time');
     await press('12 months', 'radio');
     await press('Export CSV');
 

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { PeriodPicker } from '@/components/period/PeriodPicker';
+import { PeriodChip } from '@/components/period/PeriodPicker';
 import { ChoiceRow } from '@/components/settings/ChoiceRow';
-import { ListGroup, ListRow } from '@/components/ui';
+import { ListGroup, ListRow, Text } from '@/components/ui';
 import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
 import type { Vehicle } from '@/domain/model';
 import { ALL_TIME, type Period } from '@/domain/period';
@@ -12,6 +13,7 @@ import { useArchiveCounts, useRecordCount } from '@/hooks/export/useExportQuerie
 import { useArchiveExport, useCsvExport } from '@/hooks/export/useExports';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { MAX_ARCHIVE_GIGABYTES } from '@/services/export/archive/archiveFormat';
+import { spacing } from '@/theme';
 
 import { ExportCard } from './ExportCard';
 import { ExportControls } from './ExportControls';
@@ -31,7 +33,7 @@ function ArchiveCard({ vehicle }: ScopeProps): ReactElement {
     [
       t('export.counts.vehicles', getCountValues(counts.vehicle)),
       t('import.counts.records', getCountValues(counts.serviceRecord)),
-      t('export.counts.photos', getCountValues(counts.photo)),
+      ...(counts.photo > 0 ? [t('export.counts.photos', getCountValues(counts.photo))] : []),
     ].join(' · ');
   return (
     <ExportCard
@@ -64,7 +66,12 @@ function CsvCard({ vehicle }: ScopeProps): ReactElement {
       content={recordCount === undefined ? undefined : describeCount(recordCount)}
       message={t('export.csv.message')}
     >
-      <PeriodPicker value={period} onChange={setPeriod} />
+      <View style={styles.period}>
+        <Text variant="label" tone="subtle">
+          {t('period.label')}
+        </Text>
+        <PeriodChip value={period} onChange={setPeriod} />
+      </View>
       <ExportControls task={task} variant="secondary" label={t('export.csv.action')} />
     </ExportCard>
   );
@@ -122,3 +129,13 @@ export function ExportOptions({ vehicles }: { vehicles: Vehicle[] }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  period: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -145,12 +145,14 @@ export function ReportScreen({ vehicle }: { vehicle: Vehicle }): ReactElement {
               content={describeVehicle(vehicle) || t(`vehicle.powertrain.${vehicle.powertrain}`)}
               message={t('export.report.intro')}
             >
+              <ReportFigures totals={totals} choices={choices} />
+            </ExportCard>
+            <Section title={t('period.label')}>
               <PeriodPicker
                 value={choices.period}
                 onChange={(period) => changeChoices({ period })}
               />
-              <ReportFigures totals={totals} choices={choices} />
-            </ExportCard>
+            </Section>
             <ContentSwitches totals={totals} choices={choices} onChange={changeChoices} />
           </>
         )}
