@@ -12,6 +12,16 @@ export function buildPickedFile(content: string | Uint8Array, name = 'log.csv'):
   };
 }
 
+export function wrapBlob(blob: Blob, name: string): PickedFile {
+  const readBlob = async (part: Blob) => new Uint8Array(await part.arrayBuffer());
+  return {
+    name,
+    byteCount: blob.size,
+    readBytes: () => readBlob(blob),
+    readRange: (offset, byteCount) => readBlob(blob.slice(offset, offset + byteCount)),
+  };
+}
+
 export interface FakeFilePicker extends FilePicker {
   /** What the user picks next. Null cancels. */
   nextFile: PickedFile | null;
