@@ -42,7 +42,7 @@ export function GalleryPhoto(props: GalleryPhotoProps): ReactElement {
   return (
     <Animated.View accessible role="img" aria-label={label} style={[styles.fill, zoomStyle]}>
       <Image
-        alt=""
+        aria-hidden
         source={file.uri}
         contentFit="contain"
         // Full resolution for zooming, which is too large to keep in the memory cache.

@@ -61,11 +61,10 @@ export function useRecordForm(
   const closeDraft = useRecordDraft(session, form.subscribe);
   const { discardSheet, leaveForm } = useDiscardConfirmation(hasChanges, discardDraft);
 
-  async function discardDraft(): Promise<void> {
-    const addedPhotoIds = form.getValues('addedPhotoIds');
-    await closeDraft();
+  function discardDraft(): Promise<void> {
     // A file that remains is deleted at the next start.
-    await photos.discardStagedFiles(addedPhotoIds).catch(noop);
+    photos.discardStagedFiles(form.getValues('addedPhotoIds')).catch(noop);
+    return closeDraft();
   }
 
   const submission = useRecordSubmission(session, ({ output, addsAnother }) => {
