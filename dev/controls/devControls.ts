@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { listVehicles } from '@/db/vehicles/vehicleQueries';
@@ -24,6 +25,8 @@ export interface DevControls {
   setDevState(changes: Partial<DevState>): void;
   /** Rejects against Django, which has no such route. */
   setStandInState(changes: Partial<StandInState>): Promise<void>;
+  /** Preview only: replaces react-native-web's constant `fontScale` from the next resize on. */
+  setFontScale(fontScale: number): void;
   navigate(path: string): void;
   /** True while a screen's query is running. */
   isFetching(): boolean;
@@ -68,6 +71,9 @@ export function createDevControls(runtime: Runtime, devState: StoreApi<DevState>
     setDevState: (changes) => devState.setState(changes),
     async setStandInState(changes) {
       await createPublicClient(services.apiConfig).patch(STAND_IN_STATE_PATH, changes);
+    },
+    setFontScale(fontScale) {
+      Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
     },
     navigate: (path) => router.navigate(path),
     isFetching: () => Boolean(findAccount()?.queryClient.isFetching()),

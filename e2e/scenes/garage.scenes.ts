@@ -19,6 +19,11 @@ defineScene('garage-vehicle-picker', {
   prepare: ({ page }) => page.getByRole('button', { name: 'Add record' }).click(),
 });
 
+defineScene('garage-fleet-vehicle-picker', {
+  dataset: 'vans',
+  prepare: ({ page }) => page.getByRole('button', { name: 'Add record' }).click(),
+});
+
 defineScene('garage-sold', {
   dataset: 'sample',
   path: CIVIC_PATH,

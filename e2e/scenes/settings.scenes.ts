@@ -35,6 +35,15 @@ defineScene('licenses-text', {
 defineScene('not-found', { path: '/no-such-screen' });
 
 // `Intl.NumberFormat` throws for this currency while the screen renders.
+defineScene('load-error', {
+  dataset: 'sample',
+  async prepare({ app, page }) {
+    await page.evaluate(() => devControls.getAccount().database.close());
+    await app.navigate('/history');
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+  },
+});
+
 defineScene('error', {
   dataset: { vehicles: [], records: [], readings: [], currency: '???' },
   path: '/settings/currency',

@@ -44,11 +44,16 @@ export function getScrollOverflow(page: Page): Promise<number> {
 }
 
 /**
- * Approximates the phone's text size setting by scaling the text that is currently rendered. The
- * browser ignores `maxFontSizeMultiplier` and reports a `fontScale` of 1.
+ * Approximates the phone's text size setting: reports `factor` as `fontScale`, then scales the text
+ * that is currently rendered. The browser ignores `maxFontSizeMultiplier`.
  */
-export function scaleText(page: Page, factor: number): Promise<void> {
-  return page.evaluate((scale) => {
+export async function scaleText(page: Page, factor: number): Promise<void> {
+  await page.evaluate((scale) => {
+    devControls.setFontScale(scale);
+    visualViewport?.dispatchEvent(new Event('resize'));
+  }, factor);
+  await waitForStableLayout(page);
+  await page.evaluate((scale) => {
     const sizes = [
       ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
     ]

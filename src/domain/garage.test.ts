@@ -1,8 +1,9 @@
+import { identity } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { buildVehicle } from '../../dev/testing/builders';
 import { sortGarage } from './garage';
-import { describeVehicle, matchesVehicleSearch } from './vehicle';
+import { describeVehicle, searchVehicles } from './vehicle';
 
 function buildEntry(name, { unit = 'km', distance = 0, totalSpendMinor = 0, score = null } = {}) {
   return {
@@ -60,5 +61,22 @@ it('describes a vehicle without its unknown parts', () => {
 it('searches without regard to case, accents or word order', () => {
   const vehicle = buildVehicle({ make: 'Škoda', model: 'Octavia' });
 
-  expect(matchesVehicleSearch(vehicle, 'OCTAVIA skoda')).toBe(true);
+  expect(searchVehicles([vehicle], 'OCTAVIA skoda', identity)).toEqual([vehicle]);
+});
+
+it('lists a match by name before a match by plate', () => {
+  const vehicles = [
+    buildVehicle({ name: 'Van 24', plate: 'FLT 8271' }),
+    buildVehicle({ name: 'Van 27', plate: 'FLT 1000' }),
+  ];
+
+  const matches = searchVehicles(vehicles, 'van 27', identity);
+
+  expect(matches.map(({ name }) => name)).toEqual(['Van 27', 'Van 24']);
+});
+
+it('finds no word across the end of the name and the start of the year', () => {
+  const vehicle = buildVehicle({ name: 'Van 02', year: 2016 });
+
+  expect(searchVehicles([vehicle], 'van 22', identity)).toEqual([]);
 });

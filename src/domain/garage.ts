@@ -42,16 +42,21 @@ const SORT_PRIORITIES: Record<GarageSortKey, (entry: GarageEntry) => number> = {
   odometer: (entry) => convertToMeters(entry.currentOdometer, entry.vehicle.unit),
 };
 
-/** Breaks ties by name, with `Van 2` before `Van 10`. */
+/** Orders `Van 2` before `Van 10`. */
+export function createNameComparator(): (left: Vehicle, right: Vehicle) => number {
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return (left, right) => collator.compare(left.name, right.name);
+}
+
+/** Breaks ties by name. */
 export function sortGarage<Entry extends GarageEntry>(
   entries: Entry[],
   sortKey: GarageSortKey,
 ): Entry[] {
-  const nameCollator = new Intl.Collator(undefined, { numeric: true });
+  const compareNames = createNameComparator();
   const getPriority = SORT_PRIORITIES[sortKey];
   return [...entries].sort(
     (left, right) =>
-      getPriority(right) - getPriority(left) ||
-      nameCollator.compare(left.vehicle.name, right.vehicle.name),
+      getPriority(right) - getPriority(left) || compareNames(left.vehicle, right.vehicle),
   );
 }

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { identifyPeriod, resolvePeriod, type DateRange, type Period } from './period';
+import {
+  getDefaultYear,
+  identifyPeriod,
+  resolvePeriod,
+  type DateRange,
+  type Period,
+} from './period';
 
 const CURRENT_DATE = '2027-01-11';
 
@@ -23,4 +29,13 @@ describe.each<[Period, DateRange]>([
   it('is identified from its dates', () => {
     expect(identifyPeriod(range, CURRENT_DATE)).toEqual(period);
   });
+});
+
+it.each([
+  ['2027-01-01', 2026],
+  ['2027-04-30', 2026],
+  ['2027-05-01', 2027],
+  ['2027-12-31', 2027],
+])('the default year on %s is %i', (currentDate, expectedYear) => {
+  expect(getDefaultYear(currentDate)).toBe(expectedYear);
 });

@@ -30,6 +30,11 @@ export function resolvePeriod(period: Period, currentDate: CalendarDate): DateRa
   }
 }
 
+/** The year to offer first: the previous one until the end of April, while taxes are filed. */
+export function getDefaultYear(currentDate: CalendarDate): number {
+  return getYear(addMonths(currentDate, -4));
+}
+
 /** The inverse of `resolvePeriod`: a named period when one matches `range`, else a custom one. */
 export function identifyPeriod(range: DateRange, currentDate: CalendarDate): Period {
   const namedPeriods: Period[] = [

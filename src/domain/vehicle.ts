@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { getYear } from './calendarDate';
 import type { CalendarDate, Vehicle } from './model';
 import { normalizeSearchText } from './searchText';
@@ -13,12 +15,27 @@ export function describeVehicle({ year, make, model, plate }: Vehicle): string {
   return [modelName, plate].filter(Boolean).join(' · ');
 }
 
-/** True if each word of `search` occurs in the name, year, make, model or plate. */
-export function matchesVehicleSearch(vehicle: Vehicle, search: string): boolean {
-  const text = removeSeparators(normalizeSearchText(vehicle.name + describeVehicle(vehicle)));
-  return normalizeSearchText(search)
-    .split(' ')
-    .every((word) => text.includes(removeSeparators(word)));
+/**
+ * The entries whose vehicle has each word of `search` in its name, year, make, model or plate.
+ * Matches by name alone come first, so that `van 27` lists Van 27 before a van with plate 8271.
+ */
+export function searchVehicles<Entry>(
+  entries: Entry[],
+  search: string,
+  getVehicle: (entry: Entry) => Vehicle,
+): Entry[] {
+  const words = normalizeSearchText(search).split(' ').map(removeSeparators);
+
+  function containsWords(text: string): boolean {
+    const normalizedText = removeSeparators(normalizeSearchText(text));
+    return words.every((word) => normalizedText.includes(word));
+  }
+
+  const matches = entries.filter((entry) => {
+    const vehicle = getVehicle(entry);
+    return containsWords(`${vehicle.name} · ${describeVehicle(vehicle)}`);
+  });
+  return partition(matches, (entry) => containsWords(getVehicle(entry).name)).flat();
 }
 
 /** Plates are typed with and without their spaces and hyphens. */

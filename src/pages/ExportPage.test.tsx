@@ -65,7 +65,7 @@ describe('Export', () => {
     await app.render('/export');
 
     await press(/^Vehicle/);
-    await press('Daily Civic', 'radio');
+    await press(/^Daily Civic/, 'radio');
     await press('All time');
     await press('12 months', 'radio');
     await press('Export CSV');

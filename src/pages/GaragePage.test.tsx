@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
 import { startTestApp } from '../../dev/testing/testApp';
@@ -64,9 +64,18 @@ it('asks which vehicle a record is for when there are several', async () => {
   const { router, vans } = await renderFleet(3);
 
   await userEvent.press(screen.getByRole('button', { name: 'Add record' }));
-  await userEvent.press(await screen.findByRole('radio', { name: /Van 2/ }));
+  const sheet = within(await screen.findByTestId('bottom-sheet'));
+  await userEvent.press(sheet.getByRole('button', { name: /^Van 2/ }));
 
   expect(router.getPathnameWithParams()).toBe(`/records/new?vehicleId=${vans[1].id}`);
+});
+
+it('opens the records of all vehicles from the header', async () => {
+  const { router } = await renderFleet(3);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Records of all vehicles' }));
+
+  expect(router.getPathname()).toBe('/history');
 });
 
 it('lists a sold vehicle apart, with its total', async () => {
@@ -99,6 +108,17 @@ describe('a fleet', () => {
     fireEvent.changeText(screen.getByLabelText('Search name, model or plate'), 'bol727');
 
     expect(listVanNames()).toEqual(['Van 27']);
+  });
+
+  it('can be searched for the vehicle of a new record', async () => {
+    const { router, vans } = await renderFleet(30);
+    await userEvent.press(screen.getByRole('button', { name: 'Add record' }));
+    const sheet = within(await screen.findByTestId('bottom-sheet'));
+
+    fireEvent.changeText(sheet.getByLabelText('Search name, model or plate'), '727');
+    await userEvent.press(sheet.getByRole('button', { name: /^Van/ }));
+
+    expect(router.getPathnameWithParams()).toBe(`/records/new?vehicleId=${vans[26].id}`);
   });
 
   it('says when no vehicle matches', async () => {

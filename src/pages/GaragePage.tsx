@@ -39,6 +39,13 @@ export function GaragePage(): ReactElement {
       floatingAction={addRecordAction}
       actions={
         <>
+          {vehicles.length > 1 && (
+            <IconButton
+              icon="time-outline"
+              label={t('garage.allRecords')}
+              onPress={() => router.push('/history')}
+            />
+          )}
           <NotificationBell />
           <IconButton
             icon="settings-outline"

@@ -1,5 +1,6 @@
 import { expect, it } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { strFromU8 } from 'fflate';
 import { Rect } from 'react-native-svg';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
@@ -18,7 +19,7 @@ async function openStatistics() {
     totalMinor: 300_00,
   });
   await seedRecord(app.database, van.id, { totalMinor: 1600_00 });
-  return { vehicleId: id, ...(await app.render(`/vehicles/${id}/statistics`)) };
+  return { app, vehicleId: id, ...(await app.render(`/vehicles/${id}/statistics`)) };
 }
 
 function findChart() {
@@ -40,6 +41,27 @@ it('shows the spend, distance and rate of another period', async () => {
 
   expect(await screen.findByText('5,000 mi')).toBeOnTheScreen();
   expect(screen.getByText('$0.20')).toBeOnTheScreen();
+});
+
+it('selects the year with one tap, and offers the other years with a second', async () => {
+  await openStatistics();
+
+  fireEvent.press(await screen.findByRole('radio', { name: '2026' }));
+  fireEvent.press(await screen.findByRole('radio', { name: '2026', checked: true }));
+  fireEvent.press(await screen.findByRole('radio', { name: '2024' }));
+
+  expect(await screen.findByRole('button', { name: /^May 2024/ })).toHaveTextContent(/\$600\.00/);
+});
+
+it('exports the records of the vehicle and period on screen', async () => {
+  const { sharedFiles } = (await openStatistics()).app.services.fileSharing;
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Export this period as CSV' }));
+
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  const text = strFromU8(sharedFiles[0].content);
+  expect(text).toContain('2026-12-12');
+  expect(text).not.toMatch(/2024-05-01|Work van/);
 });
 
 it('gives a screen reader each month’s figure, an empty month’s too', async () => {

@@ -2,11 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportControls } from '@/components/export/ExportControls';
 import { StatisticsContent } from '@/components/statistics/StatisticsContent';
-import { IconButton, OptionSheet, QueryBoundary, Screen } from '@/components/ui';
+import { IconButton, QueryBoundary, Screen } from '@/components/ui';
+import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
 import type { Vehicle } from '@/domain/model';
 import { LAST_12_MONTHS } from '@/domain/period';
 import { useStatistics } from '@/hooks/analytics/useAnalyticsQueries';
+import { useCsvExport } from '@/hooks/export/useExports';
 import { useSetting } from '@/hooks/useSetting';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
 
@@ -34,6 +37,7 @@ function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
   const [garageUnit] = useSetting('distanceUnit');
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
   const query = useStatistics(vehicle?.id, period, vehicle?.unit ?? garageUnit);
+  const csvExport = useCsvExport(vehicle, period);
   if (vehicleId !== null && vehicle === undefined) return <NotFoundPage />;
 
   return (
@@ -52,18 +56,25 @@ function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
     >
       <QueryBoundary query={query}>
         {(statistics) => (
-          <StatisticsContent statistics={statistics} period={period} onPeriodChange={setPeriod} />
+          <>
+            <StatisticsContent statistics={statistics} period={period} onPeriodChange={setPeriod} />
+            {statistics.total.recordCount > 0 && (
+              <ExportControls
+                task={csvExport}
+                variant="secondary"
+                label={t('statistics.exportPeriod')}
+              />
+            )}
+          </>
         )}
       </QueryBoundary>
-      <OptionSheet<string | null>
+      <VehiclePickerSheet
         isVisible={isSheetVisible}
         title={t('statistics.chooseVehicle')}
-        options={[
-          { value: null, label: t('history.allVehicles') },
-          ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={vehicleId}
+        vehicles={vehicles}
+        selectedId={vehicleId}
         onSelect={setVehicleId}
+        onSelectAll={() => setVehicleId(null)}
         onClose={() => setIsSheetVisible(false)}
       />
     </Screen>

@@ -38,10 +38,11 @@ export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): 
     return health.score === null ? t('health.score.notEnoughData') : describeKnownCount(health);
   }
 
+  const scoreCaption = getScoreCaption();
   const cells = COMPARISON_FIGURES.map((figure) => ({
     figure,
     text: formatValue(figure, figures[figure]),
-    caption: figure === 'score' ? getScoreCaption() : null,
+    caption: figure === 'score' ? scoreCaption : null,
     bestLabel: ranked.ranks[figure].isBest ? t('analytics.compare.best') : null,
   }));
   const cellDescriptions = cells.map(({ figure, text, caption, bestLabel }) =>
@@ -63,7 +64,7 @@ export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): 
           </Text>
         </View>
         <View style={isStacked ? styles.stack : columnStyles.row}>
-          {cells.map(({ figure, text, caption, bestLabel }) => (
+          {cells.map(({ figure, text, bestLabel }) => (
             <View key={figure} style={[!isStacked && columnStyles[figure], styles.cell]}>
               <View style={styles.figure}>
                 {isStacked && (
@@ -86,14 +87,14 @@ export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): 
               {bestLabel && (
                 <Badge variant="plain" tone="primary" icon="trophy" label={bestLabel} />
               )}
-              {caption && (
-                <Text variant="caption" tone="subtle" maxFontSizeMultiplier={1.3}>
-                  {caption}
-                </Text>
-              )}
             </View>
           ))}
         </View>
+        {scoreCaption && (
+          <Text variant="caption" tone="subtle" align="right">
+            {scoreCaption}
+          </Text>
+        )}
       </View>
     </ListItem>
   );

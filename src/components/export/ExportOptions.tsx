@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PeriodChip } from '@/components/period/PeriodPicker';
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { ListGroup, ListRow, Text } from '@/components/ui';
 import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
 import type { Vehicle } from '@/domain/model';
@@ -106,26 +105,33 @@ function ReportRow({ vehicle, vehicles }: ScopeProps & { vehicles: Vehicle[] }):
 export function ExportOptions({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
   const { t } = useTranslation();
   const [vehicleId, setVehicleId] = useState<string | null>(null);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const vehicle = vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === vehicleId);
   return (
     <>
       {vehicles.length > 1 && (
         <ListGroup>
-          <ChoiceRow
+          <ListRow
+            hasChevron
             icon="car-sport-outline"
             title={t('export.vehicle')}
-            options={[
-              { value: null, label: t('export.allVehicles') },
-              ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={vehicle?.id ?? null}
-            onChange={setVehicleId}
+            detail={vehicle?.name ?? t('export.allVehicles')}
+            onPress={() => setIsPickerVisible(true)}
           />
         </ListGroup>
       )}
       <ArchiveCard vehicle={vehicle} />
       <CsvCard vehicle={vehicle} />
       <ReportRow vehicle={vehicle} vehicles={vehicles} />
+      <VehiclePickerSheet
+        isVisible={isPickerVisible}
+        title={t('export.vehicle')}
+        vehicles={vehicles}
+        selectedId={vehicle?.id ?? null}
+        onSelect={setVehicleId}
+        onSelectAll={() => setVehicleId(null)}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </>
   );
 }

@@ -20,8 +20,8 @@ const MAX_CAPTION_WIDTH = 120;
 const RING_SIZES = {
   compact: { diameter: 40, strokeWidth: 3.5, textVariant: 'caption' },
   small: { diameter: 52, strokeWidth: 5, textVariant: 'bodyStrong' },
-  medium: { diameter: 64, strokeWidth: 6, textVariant: 'heading' },
-  large: { diameter: 96, strokeWidth: 9, textVariant: 'headline' },
+  medium: { diameter: 64, strokeWidth: 6, textVariant: 'title' },
+  large: { diameter: 96, strokeWidth: 9, textVariant: 'display' },
 } as const;
 
 interface ScoreRingProps {

@@ -13,6 +13,7 @@ import {
   Notice,
   Text,
   useDiscardConfirmation,
+  useIsTextLarge,
   useToast,
 } from '@/components/ui';
 import type { VehicleSummary } from '@/db/vehicles/vehicleQueries';
@@ -29,6 +30,7 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormatter();
   const showToast = useToast();
+  const isTextLarge = useIsTextLarge();
   const [summaries] = useState(props.summaries);
   const vehicles = summaries.map((summary) => summary.vehicle);
   const { control, formState, handleSubmit } = useFleetReadingsForm(vehicles);
@@ -81,7 +83,7 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
               name={vehicle.id}
               label={vehicle.name}
               suffix={vehicle.unit}
-              style={styles.field}
+              style={isTextLarge ? styles.fullWidthField : styles.field}
             />
           </ListItem>
         ))}
@@ -115,7 +117,8 @@ function SaveButton({ control, ...buttonProps }: SaveButtonProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  labels: { flex: 1 },
+  row: { flexWrap: 'wrap', alignItems: 'flex-start' },
+  labels: { flexGrow: 1, flexBasis: '40%' },
   field: { width: '46%' },
+  fullWidthField: { width: '100%' },
 });

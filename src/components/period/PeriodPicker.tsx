@@ -10,7 +10,8 @@ import {
   OptionRow,
   SegmentedControl,
 } from '@/components/ui';
-import { ALL_TIME, LAST_12_MONTHS, type Period } from '@/domain/period';
+import { useCurrentDate } from '@/contexts/CurrentDateContext';
+import { ALL_TIME, getDefaultYear, LAST_12_MONTHS, type Period } from '@/domain/period';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatPeriod } from '@/i18n/periodPhrases';
 
@@ -28,10 +29,13 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
   const formatter = useFormatter();
   const [openSheet, setOpenSheet] = useState<'year' | 'custom' | null>(null);
   const sheetProps = { value, onChange, onClose: () => setOpenSheet(null) };
+  const currentDate = useCurrentDate();
+  const isYearSelected = value.kind === 'year';
+  const year = isYearSelected ? value.year : getDefaultYear(currentDate);
 
   function selectKind(kind: Period['kind']): void {
-    if (kind === 'year' || kind === 'custom') setOpenSheet(kind);
-    else onChange({ kind });
+    if (kind === 'custom' || (kind === 'year' && isYearSelected)) setOpenSheet(kind);
+    else onChange(kind === 'year' ? { kind, year } : { kind });
   }
 
   return (
@@ -42,7 +46,7 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
         onChange={selectKind}
         options={[
           { value: 'last12Months', label: t('period.last12Months') },
-          { value: 'year', label: value.kind === 'year' ? String(value.year) : t('period.year') },
+          { value: 'year', label: String(year), hasMenu: isYearSelected },
           { value: 'allTime', label: t('period.allTime') },
           { value: 'custom', label: t('period.custom') },
         ]}

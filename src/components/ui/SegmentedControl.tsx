@@ -1,16 +1,21 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The mean width that a segment's label needs at the default text size. */
+const MIN_SEGMENT_WIDTH = 70;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. Wrap the control in a `Field` for a visible label. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** `hasMenu` adds a chevron to a segment that opens further choices. */
+  options: readonly { value: Value; label: string; hasMenu?: boolean }[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 }
@@ -22,12 +27,22 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const isSingleRow = width / options.length >= MIN_SEGMENT_WIDTH * fontScale;
+  const columnCount = isSingleRow ? options.length : 2;
   // Segments are equally wide unless a label needs more. The remaining 10% is for the gaps.
-  const minWidth = `${90 / options.length}%` as const;
+  const minWidth = `${90 / columnCount}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={styles.group}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const tone = isSelected ? 'primary' : 'subtle';
         return (
           <Touchable
             key={option.value}
@@ -42,9 +57,10 @@ export function SegmentedControl<Value extends string | number>({
                 : { backgroundColor: colors.surfaceRaised, borderColor: colors.surfaceRaised },
             ]}
           >
-            <Text variant="label" align="center" tone={isSelected ? 'primary' : 'subtle'}>
+            <Text variant="label" align="center" tone={tone} style={styles.label}>
               {option.label}
             </Text>
+            {option.hasMenu && <Icon name="chevron-down" size={14} tone={tone} />}
           </Touchable>
         );
       })}
@@ -57,9 +73,13 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     padding: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  label: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import {
   MAX_PERSONAL_VEHICLE_COUNT,
   sortGarage,
 } from '@/domain/garage';
-import { matchesVehicleSearch } from '@/domain/vehicle';
+import { searchVehicles } from '@/domain/vehicle';
 
 export interface GarageList {
   isFleet: boolean;
@@ -28,8 +28,12 @@ export function useGarageList(summaries: VehicleHealthSummary[]): GarageList {
 
   const [owned, sold] = useMemo(() => {
     if (!isFleet) return partition(summaries, isOwned);
-    const matches = summaries.filter(({ vehicle }) => matchesVehicleSearch(vehicle, search));
-    return partition(sortGarage(matches, sortKey), isOwned);
+    const matches = searchVehicles(
+      sortGarage(summaries, sortKey),
+      search,
+      ({ vehicle }) => vehicle,
+    );
+    return partition(matches, isOwned);
   }, [summaries, isFleet, search, sortKey]);
 
   return { isFleet, owned, sold, search, setSearch, sortKey, setSortKey };

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 export const garage: Translation<'garage'> = {
   title: 'Garage',
   settings: 'Einstellungen',
+  allRecords: 'Einträge aller Fahrzeuge',
   addVehicle: 'Fahrzeug hinzufügen',
   chooseVehicle: 'Welches Fahrzeug?',
   soldSection: 'Verkauft',

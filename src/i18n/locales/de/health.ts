@@ -29,7 +29,7 @@ export const health: Translation<'health'> = {
     years_one: '{{value}} Jahr',
     years_other: '{{value}} Jahren',
   },
-  remaining: { left: 'noch {{amount}}', over: '{{amount}} drüber' },
+  remaining: { left: 'noch {{amount}}', over: '{{amount}} überzogen' },
   dueNow: { distance: 'Jetzt fällig', calendar: 'Heute fällig' },
   overdueBy: '{{amount}} überfällig',
   named: {

@@ -16,7 +16,7 @@ export const odometer: Translation<'odometer'> = {
   readingDeleted: 'Stand gelöscht',
   all: {
     title: 'Alle Kilometerstände',
-    hint: 'Trag die heutigen Stände ein. Lässt du ein Fahrzeug leer, bleibt es unverändert.',
+    hint: 'Trag die heutigen Stände ein. Leere Felder ändern nichts.',
     save_zero: 'Stände speichern',
     save_one: '{{count}} Stand speichern',
     save_other: '{{count}} Stände speichern',

@@ -5,7 +5,6 @@ export const period: Translation<'period'> = {
   last12Months: '12 Monate',
   allTime: 'Gesamt',
   custom: 'Eigener',
-  year: 'Jahr',
   chooseYear: 'Kalenderjahr',
   chooseDates: 'Eigener Zeitraum',
   startDate: 'Von',

@@ -16,6 +16,7 @@ export const statistics: Translation<'statistics'> = {
   byVehicle: 'Nach Fahrzeug',
   showAll: 'Alle {{total}} anzeigen',
   showFewer: 'Weniger anzeigen',
+  exportPeriod: 'Zeitraum als CSV exportieren',
   empty: {
     title: 'Noch keine Ausgaben',
     message: 'Trage eine Wartung oder Reparatur ein, dann siehst du hier, wohin das Geld geht.',

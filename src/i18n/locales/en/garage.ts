@@ -1,6 +1,7 @@
 export const garage = {
   title: 'Garage',
   settings: 'Settings',
+  allRecords: 'Records of all vehicles',
   addVehicle: 'Add vehicle',
   chooseVehicle: 'Which vehicle?',
   soldSection: 'Sold',

@@ -14,7 +14,7 @@ export const odometer = {
   readingDeleted: 'Reading deleted',
   all: {
     title: 'Update odometers',
-    hint: "Enter today's readings. A vehicle that you leave empty stays as it is.",
+    hint: 'Enter today’s readings. Empty fields change nothing.',
     save_zero: 'Save readings',
     save_one: 'Save {{count}} reading',
     save_other: 'Save {{count}} readings',

@@ -3,7 +3,6 @@ export const period = {
   last12Months: '12 months',
   allTime: 'All time',
   custom: 'Custom',
-  year: 'Year',
   chooseYear: 'Calendar year',
   chooseDates: 'Custom period',
   startDate: 'From',

@@ -13,6 +13,7 @@ export const statistics = {
   byVehicle: 'By vehicle',
   showAll: 'Show all {{total}}',
   showFewer: 'Show fewer',
+  exportPeriod: 'Export this period as CSV',
   empty: {
     title: 'No spend to show yet',
     message: 'Log a service or a repair to see where the money goes.',
