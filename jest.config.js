@@ -6,8 +6,6 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'd3-',
   'internmap',
-  'is-network-error',
-  'p-retry',
   'uuid',
 ];
 
