@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -21,12 +21,25 @@ function prepareFile(baseName: string, extension: SharedFileType | 'jpg'): File 
   return new File(directory, `${baseName}.${extension}`);
 }
 
+/**
+ * A handle throws on a full disk. `File.write` with `append` raises an uncatchable exception there
+ * on iOS, and can stop short without an error on Android.
+ */
+function appendBytes(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 export const deviceFileSharing: FileSharing = {
   createFile(baseName, type) {
     const file = prepareFile(baseName, type);
     file.create();
     return {
-      append: (bytes) => file.write(bytes, { append: true }),
+      append: (bytes) => appendBytes(file, bytes),
       share: () => shareAsync(file.uri, { mimeType: MIME_TYPES[type] }),
     };
   },
