@@ -49,7 +49,7 @@ export interface ReminderService {
 }
 
 /**
- * Checks on launch, on foreground, on a new date and after each ledger write. It outlives the
+ * Checks on sign-in, on foreground, on a new date and after each ledger write. It outlives the
  * accounts, so that the cleanup after a sign-out is queued behind that account's last check.
  */
 export function startReminderService(
@@ -147,8 +147,8 @@ export function startReminderService(
     );
   }
 
-  function handleSessionChange(state: SessionState, previous?: SessionState): void {
-    if (state.status === previous?.status) return;
+  function handleSessionChange(state: SessionState, previous: SessionState): void {
+    if (state.status === previous.status) return;
     if (state.status === 'signedIn') observeAccount(state.account);
     requestCheck();
   }
@@ -157,7 +157,8 @@ export function startReminderService(
   settings.subscribe((state, previous) => {
     if (OBSERVED_SETTINGS.some((key) => state[key] !== previous[key])) requestCheck();
   });
-  handleSessionChange(session.store.getState());
+  const initialState = session.store.getState();
+  if (initialState.status === 'signedIn') observeAccount(initialState.account);
 
   return { status, runCheck, requestCheck };
 }
