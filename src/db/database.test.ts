@@ -72,3 +72,17 @@ it('loses nothing on a full disk, and saves again once there is space', async ()
   await saveAll();
   expect(await countRecords()).toBe(50);
 });
+
+it('skips a read whose signal aborts while it is queued', async () => {
+  const database = await openTestDatabase();
+  const abortController = new AbortController();
+  const operation = vi.fn(listVehicles);
+
+  const precedingWrite = seedVehicle(database);
+  const read = database.read(operation, abortController.signal);
+  abortController.abort();
+
+  await expect(read).rejects.toThrow('The read was aborted while it was queued');
+  expect(operation).not.toHaveBeenCalled();
+  await precedingWrite;
+});

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordRow } from '@/components/record/RecordRow';
@@ -58,24 +58,28 @@ export function HistoryList(props: HistoryListProps): ReactElement {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
-  function renderItem({ item }: { item: HistoryItem }): ReactElement {
-    if (item.type === 'record') {
+  // FlashList renders every row again when this function changes, as it would on each keystroke.
+  const renderItem = useCallback(
+    ({ item }: { item: HistoryItem }): ReactElement => {
+      if (item.type === 'record') {
+        return (
+          <ListGroup position={item.position}>
+            <RecordRow isYearHidden view={item.view} showsVehicle={!isOneVehicle} />
+          </ListGroup>
+        );
+      }
+      const spendMinor = summary?.spendMinorByMonth[item.key];
       return (
-        <ListGroup position={item.position}>
-          <RecordRow isYearHidden view={item.view} showsVehicle={!isOneVehicle} />
-        </ListGroup>
+        <View style={styles.month}>
+          <SectionLabel
+            title={formatMonth(item.key)}
+            detail={spendMinor === undefined ? undefined : formatMoney(spendMinor)}
+          />
+        </View>
       );
-    }
-    const spendMinor = summary?.spendMinorByMonth[item.key];
-    return (
-      <View style={styles.month}>
-        <SectionLabel
-          title={formatMonth(item.key)}
-          detail={spendMinor === undefined ? undefined : formatMoney(spendMinor)}
-        />
-      </View>
-    );
-  }
+    },
+    [formatMoney, formatMonth, isOneVehicle, summary],
+  );
 
   return (
     <FlashList

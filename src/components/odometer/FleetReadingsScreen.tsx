@@ -13,6 +13,7 @@ import {
   Notice,
   Text,
   useDiscardConfirmation,
+  useInitialRowLimit,
   useIsTextLarge,
   useToast,
 } from '@/components/ui';
@@ -31,6 +32,7 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
   const { formatDate, formatDistance } = useFormatter();
   const showToast = useToast();
   const isTextLarge = useIsTextLarge();
+  const rowLimit = useInitialRowLimit();
   const [summaries] = useState(props.summaries);
   const vehicles = summaries.map((summary) => summary.vehicle);
   const { control, formState, handleSubmit } = useFleetReadingsForm(vehicles);
@@ -67,7 +69,7 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
         {t('odometer.all.hint')}
       </Text>
       <ListGroup>
-        {summaries.map(({ vehicle, currentOdometer }) => (
+        {summaries.slice(0, rowLimit).map(({ vehicle, currentOdometer }) => (
           <ListItem key={vehicle.id} style={styles.row}>
             <View style={styles.labels}>
               <Text weight="medium">{vehicle.name}</Text>

@@ -37,4 +37,5 @@ export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useDiscardConfirmation } from './useDiscardConfirmation';
+export { useInitialRowLimit } from './useInitialRowLimit';
 export { useIsTextLarge } from './useIsTextLarge';

@@ -9,6 +9,7 @@ import {
   ListRow,
   OptionRow,
   SearchField,
+  useInitialRowLimit,
 } from '@/components/ui';
 import { createNameComparator, MAX_PERSONAL_VEHICLE_COUNT } from '@/domain/garage';
 import type { Vehicle } from '@/domain/model';
@@ -49,6 +50,7 @@ function VehicleOptions(props: VehicleOptionsProps): ReactElement {
   const { title, vehicles, selectedId, onSelect, onSelectAll, onClose } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const rowLimit = useInitialRowLimit();
   const isFleet = vehicles.length > MAX_PERSONAL_VEHICLE_COUNT;
   const hasSelection = selectedId !== undefined;
   const matches = isFleet
@@ -98,7 +100,7 @@ function VehicleOptions(props: VehicleOptionsProps): ReactElement {
                 }}
               />
             )}
-            {matches.map(renderVehicle)}
+            {matches.slice(0, rowLimit).map(renderVehicle)}
           </ListGroup>
         </View>
       )}

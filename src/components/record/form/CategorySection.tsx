@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,7 +11,9 @@ import { useCategoryOptions } from '../useCategoryOptions';
 
 const COMMON_CATEGORIES: RecordCategory[] = ['maintenance', 'repair'];
 
-export function CategorySection({ form }: Pick<RecordSectionProps, 'form'>): ReactElement {
+export const CategorySection = memo(function CategorySection({
+  form,
+}: Pick<RecordSectionProps, 'form'>): ReactElement {
   const { t } = useTranslation();
   const options = useCategoryOptions();
   const { field } = useController({ control: form.control, name: 'category' });
@@ -50,4 +52,4 @@ export function CategorySection({ form }: Pick<RecordSectionProps, 'form'>): Rea
       />
     </>
   );
-}
+});

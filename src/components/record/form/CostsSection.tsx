@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +20,10 @@ import { spacing } from '@/theme';
 
 import { PartEditor } from './PartEditor';
 
-export function CostsSection({ form, session }: RecordSectionProps): ReactElement {
+export const CostsSection = memo(function CostsSection({
+  form,
+  session,
+}: RecordSectionProps): ReactElement {
   const { t } = useTranslation();
   const { fields: parts, append, remove } = useFieldArray({ control: form.control, name: 'parts' });
   const fieldSchemas = useFieldSchemas();
@@ -82,7 +85,7 @@ export function CostsSection({ form, session }: RecordSectionProps): ReactElemen
       </ListGroup>
     </Section>
   );
-}
+});
 
 /** While the total is overridden: its difference from parts and labor, and the way to undo it. */
 function AdjustmentRow({ form }: Pick<RecordSectionProps, 'form'>): ReactElement | null {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,10 @@ import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
-export function DateOdometerSection({ form, session }: RecordSectionProps): ReactElement {
+export const DateOdometerSection = memo(function DateOdometerSection({
+  form,
+  session,
+}: RecordSectionProps): ReactElement {
   const { control, setValue } = form;
   const { vehicle, currentOdometerDate } = session;
   const { t } = useTranslation();
@@ -86,7 +89,7 @@ export function DateOdometerSection({ form, session }: RecordSectionProps): Reac
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,10 @@ import { Chip, ChipGroup, Section, Text } from '@/components/ui';
 import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { getItemName } from '@/i18n/healthPhrases';
 
-export function ItemsSection({ form, session }: RecordSectionProps): ReactElement {
+export const ItemsSection = memo(function ItemsSection({
+  form,
+  session,
+}: RecordSectionProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'itemKeys' });
   return (
@@ -30,4 +33,4 @@ export function ItemsSection({ form, session }: RecordSectionProps): ReactElemen
       )}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,10 @@ import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { isPayerRelevant } from '@/hooks/records/useRecordSubmission';
 
 /** Shows a payer that was chosen earlier. `PayerSheet` asks for the first choice, on save. */
-export function PayerSection({ form, session }: RecordSectionProps): ReactElement | null {
+export const PayerSection = memo(function PayerSection({
+  form,
+  session,
+}: RecordSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const fields = useFieldSchemas();
   const [payer, dateText, odometerText] = useWatch({
@@ -36,7 +39,7 @@ export function PayerSection({ form, session }: RecordSectionProps): ReactElemen
       />
     </Field>
   );
-}
+});
 
 interface PayerSheetProps {
   isVisible: boolean;
