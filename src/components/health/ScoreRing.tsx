@@ -1,7 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Icon, Text } from '@/components/ui';
@@ -11,10 +10,8 @@ import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { getToneColors, spacing } from '@/theme';
 
 import { STATUS_TONES } from './healthAppearance';
+import { AnimatedScoreArc, StaticScoreArc } from './ScoreArc';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
-const ANIMATION_DURATION_MS = 600;
 const MAX_CAPTION_WIDTH = 120;
 
 const RING_SIZES = {
@@ -43,18 +40,10 @@ export function ScoreRing({
   const { diameter, strokeWidth, textVariant } = RING_SIZES[size];
   const center = diameter / 2;
   const circleProps = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth };
-  const circumference = 2 * Math.PI * circleProps.r;
+  const ScoreArc = size === 'compact' ? StaticScoreArc : AnimatedScoreArc;
   const { foreground, tint } = getToneColors(colors, STATUS_TONES[scoreTone]);
   const caption =
     score === null ? t('health.score.notEnoughData') : phrases.describeKnownCount(health);
-
-  const fraction = useSharedValue(0);
-  useEffect(() => {
-    fraction.set(withTiming((score ?? 0) / 100, { duration: ANIMATION_DURATION_MS }));
-  }, [fraction, score]);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - fraction.get()),
-  }));
 
   return (
     <View accessible role="img" aria-label={phrases.describeScore(health)} style={styles.container}>
@@ -63,14 +52,7 @@ export function ScoreRing({
           <Svg width={diameter} height={diameter}>
             <Circle {...circleProps} fill="none" stroke={tint} />
             {score !== null && (
-              <AnimatedCircle
-                {...circleProps}
-                fill="none"
-                stroke={foreground}
-                strokeLinecap="round"
-                strokeDasharray={[circumference, circumference]}
-                animatedProps={arcProps}
-              />
+              <ScoreArc {...circleProps} stroke={foreground} fraction={score / 100} />
             )}
           </Svg>
         </View>
