@@ -2,7 +2,6 @@ import { sortBy } from 'es-toolkit';
 
 import { addDays } from './calendarDate';
 import { type DueItem, listDueItems, type VehicleState } from './dueItems';
-import { isOwned } from './garage';
 import {
   type AttentionStatus,
   evaluateItem,
@@ -11,6 +10,7 @@ import {
   listStatusChanges,
 } from './itemHealth';
 import type { CalendarDate, ItemKey, Timestamp } from './model';
+import { isOwned } from './vehicle';
 
 /** iOS keeps 64 pending notifications per app. */
 const MAX_UPCOMING_ALERT_COUNT = 60;
@@ -83,7 +83,7 @@ export function listUpcomingAlerts(
 ): UpcomingAlert[] {
   const notifiedKeys = new Set(notifications.map(getAlertKey));
   const changes = states
-    .filter(isOwned)
+    .filter(({ vehicle }) => isOwned(vehicle))
     .flatMap(({ vehicle, health, currentOdometer }) =>
       health.items.flatMap((item) =>
         listStatusChanges(item).map(({ date, status }) => ({
@@ -110,7 +110,7 @@ function findResolution(
 ): Resolution | null {
   if (getCycleId(item) !== cycleId) return 'serviced';
   if (item.status !== 'overdue' && item.status !== kind) return 'corrected';
-  return isOwned(state) ? null : 'sold';
+  return isOwned(state.vehicle) ? null : 'sold';
 }
 
 /** Keeps the order of `notifications`, and omits those whose item is deleted or not applicable. */

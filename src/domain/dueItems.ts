@@ -1,7 +1,7 @@
 import { listProbablyDueItems, type VehicleUsage } from './forecast';
-import { isOwned } from './garage';
 import type { ItemHealth } from './itemHealth';
 import type { CalendarDate, Vehicle } from './model';
+import { isOwned } from './vehicle';
 import { compareWorstFirst, listAttentionItems, type VehicleHealth } from './vehicleHealth';
 
 export interface VehicleState {
@@ -21,7 +21,7 @@ function collectItems(
   selectItems: (state: VehicleState) => ItemHealth[],
 ): DueItem[] {
   return states
-    .filter(isOwned)
+    .filter(({ vehicle }) => isOwned(vehicle))
     .flatMap((state) => selectItems(state).map((item) => ({ vehicle: state.vehicle, item })))
     .sort((left, right) => compareWorstFirst(left.item, right.item));
 }

@@ -18,10 +18,6 @@ interface GarageEntry extends VehicleFigures {
   health: { score: number | null };
 }
 
-export function isOwned({ vehicle }: { vehicle: Vehicle }): boolean {
-  return vehicle.soldDate === null;
-}
-
 export function calculateVehicleRate(figures: VehicleFigures): number | null {
   return calculateCostSincePurchase({
     spendMinor: figures.totalSpendMinor,

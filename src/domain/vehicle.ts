@@ -9,6 +9,10 @@ export function getMaxVehicleYear(currentDate: CalendarDate): number {
   return getYear(currentDate) + 1;
 }
 
+export function isOwned({ soldDate }: Pick<Vehicle, 'soldDate'>): boolean {
+  return soldDate === null;
+}
+
 /** `2018 Honda Civic · ABC 123`, without the parts that are unknown. */
 export function describeVehicle({ year, make, model, plate }: Vehicle): string {
   const modelName = [year, make, model].filter(Boolean).join(' ');

@@ -13,6 +13,8 @@ export interface FormatterOptions {
 export interface Formatter extends MoneyFormatter, DateFormatter {
   /** `68,450`. Also the spelling for an integer field, which `parseInteger` accepts. */
   formatInteger(value: number): string;
+  /** The values of a plural message: `count` selects the form, and `value` is shown. */
+  getCountValues(count: number): { count: number; value: string };
   /** `68%` for 0.68. */
   formatPercent(fraction: number): string;
   /** `68,450 mi`, joined by a no-break space. */
@@ -28,6 +30,7 @@ export function createFormatter({ locale, currency }: FormatterOptions): Formatt
     ...createMoneyFormatter(locale, currency),
     ...createDateFormatter(locale),
     formatInteger: (value) => integerFormat.format(value),
+    getCountValues: (count) => ({ count, value: integerFormat.format(count) }),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatDistance: (value, unit) => `${integerFormat.format(value)}\u00a0${unit}`,
   };

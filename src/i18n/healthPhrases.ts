@@ -51,7 +51,7 @@ export function getItemName(item: Pick<HealthItem, 'key' | 'name'>, t: TFunction
 
 export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthPhrases {
   function formatDuration({ count, unit }: Duration, form: DurationForm = 'duration'): string {
-    return t(`health.${form}.${unit}`, { count, value: formatter.formatInteger(count) });
+    return t(`health.${form}.${unit}`, formatter.getCountValues(count));
   }
 
   function formatAmount(

@@ -89,9 +89,7 @@ export function createReviewPhrases(
         vehiclesById[row.vehicleId]?.unit,
       ),
       intervalDays:
-        count === null
-          ? null
-          : t('health.duration.days', { count, value: formatter.formatInteger(count) }),
+        count === null ? null : t('health.duration.days', formatter.getCountValues(count)),
       source: t(`health.source.${row.source}`),
       initialDueDate: formatDate(row.initialDueDate),
     };

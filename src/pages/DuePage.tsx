@@ -9,7 +9,7 @@ export function DuePage(): ReactElement {
   const { t } = useTranslation();
   const query = useVehicleHealthSummaries();
   return (
-    <Screen title={t('health.due.title')} subtitle={t('health.due.subtitle')} isScrollable={false}>
+    <Screen title={t('health.due.title')} subtitle={t('vehicle.all')} isScrollable={false}>
       <QueryBoundary query={query}>
         {(summaries) => <DueList summaries={summaries} />}
       </QueryBoundary>

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NeedsAttention } from '@/components/health/NeedsAttention';
+import { openRecordForm } from '@/components/record/recordNavigation';
 import { Notice, QueryBoundary, Screen } from '@/components/ui';
 import { CostCard } from '@/components/vehicle/CostCard';
 import { RecentRecords } from '@/components/vehicle/RecentRecords';
@@ -47,7 +48,7 @@ export function OverviewPage(): ReactElement {
       floatingAction={{
         label: t('record.add'),
         icon: 'add',
-        onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
+        onPress: () => openRecordForm(vehicleId),
       }}
     >
       {vehicle?.soldDate && (

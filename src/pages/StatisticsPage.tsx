@@ -43,7 +43,7 @@ function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
   return (
     <Screen
       title={t('statistics.title')}
-      subtitle={vehicle?.name ?? t('history.allVehicles')}
+      subtitle={vehicle?.name ?? t('vehicle.all')}
       actions={
         vehicles.length > 1 && (
           <IconButton

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getItemIcon } from '@/components/health/healthAppearance';
+import { openHistory } from '@/components/history/historyNavigation';
 import { RecordRow } from '@/components/record/RecordRow';
-import { openHistory } from '@/components/statistics/historyNavigation';
 import { TruncatedList } from '@/components/statistics/TruncatedList';
 import { Icon, ListGroup, ListRow, QueryBoundary, Section, type IconName } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';

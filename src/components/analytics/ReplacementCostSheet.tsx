@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/form/AmountField';
-import { BottomSheet, Button, Notice, Text } from '@/components/ui';
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
+import { BottomSheet, Button, Text } from '@/components/ui';
 import type { Stored } from '@/db/syncedRows';
 import type { Vehicle } from '@/domain/model';
 import { useReplacementCostForm } from '@/hooks/analytics/useReplacementCostForm';
@@ -43,7 +44,7 @@ function ReplacementCostForm({ vehicle, onClose }: ReplacementCostFormProps) {
         label={t('analytics.replacementCost.label')}
         onSubmitEditing={form.submit}
       />
-      {form.hasSaveFailed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {form.hasSaveFailed && <SaveFailureNotice />}
       <Button label={t('common.save')} isLoading={form.isSaving} onPress={form.submit} />
       {vehicle.replacementMonthlyCostMinor !== null && (
         <Button variant="text" label={t('common.remove')} onPress={form.remove} />

@@ -8,6 +8,7 @@ import { Badge, ListItem, ProgressBar, Text } from '@/components/ui';
 import type { ComparedVehicle } from '@/db/analytics/comparison';
 import { COMPARISON_FIGURES, type RankedEntry } from '@/domain/comparison';
 import type { DistanceUnit } from '@/domain/model';
+import { isOwned } from '@/domain/vehicle';
 import { useFigureText } from '@/hooks/analytics/useFigureText';
 import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,7 +31,7 @@ export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): 
   const { formatDistance } = useFormatter();
   const { describeKnownCount } = useHealthPhrases();
   const { getLabel, formatValue } = useFigureText(unit);
-  const isSold = vehicle.soldDate !== null;
+  const isSold = !isOwned(vehicle);
   const distanceText = formatDistance(distance, unit);
 
   function getScoreCaption(): string | null {

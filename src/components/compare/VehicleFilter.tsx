@@ -42,7 +42,7 @@ export function VehicleFilter({
         <ListGroup>
           <OptionRow
             role="checkbox"
-            title={t('history.allVehicles')}
+            title={t('vehicle.all')}
             isSelected={areAllSelected}
             onPress={() => onChange(areAllSelected ? vehicles.map(({ id }) => id) : [])}
           />

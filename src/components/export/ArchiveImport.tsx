@@ -2,11 +2,12 @@ import { sum } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
 import type { FileImportProps } from '@/components/import/FileImport';
 import { FileStatus } from '@/components/import/FileStatus';
 import { ImportProgress } from '@/components/import/ImportProgress';
 import { ImportStep } from '@/components/import/ImportStep';
-import { Button, Notice } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useArchivePlan } from '@/hooks/export/useExportQueries';
 import { useImportWrite } from '@/hooks/import/useImportWrite';
@@ -44,7 +45,7 @@ export function ArchiveImport({
   const hasAdditions = sum(Object.values(plan.addedCounts)) > 0;
   const footer = hasAdditions ? (
     <>
-      {write.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {write.error !== null && <SaveFailureNotice />}
       <Button
         label={t('export.archiveImport.action')}
         isLoading={isFetching}

@@ -14,7 +14,6 @@ import {
   Stat,
   StatRow,
 } from '@/components/ui';
-import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ArchivePlan } from '@/services/export/archive/planArchiveImport';
@@ -27,8 +26,7 @@ interface ArchivePreviewProps {
 
 function ArchiveSummary({ plan, hasAdditions }: ArchivePreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatInteger, formatDateTime } = useFormatter();
-  const { getCountValues } = useImportPhrases();
+  const { formatInteger, formatDateTime, getCountValues } = useFormatter();
   const { archive, addedCounts } = plan;
   const notes = [
     { key: 'deleted', icon: 'arrow-undo-outline', count: plan.deletedCount },
@@ -86,7 +84,7 @@ function ArchiveSummary({ plan, hasAdditions }: ArchivePreviewProps): ReactEleme
 
 export function ArchivePreview({ plan, hasAdditions }: ArchivePreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { getCountValues } = useImportPhrases();
+  const { getCountValues } = useFormatter();
   const currency = useCurrency();
   const archiveCurrency = plan.archive.manifest.currency;
   const currencyMessage = plan.adoptsCurrency

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Notice, ProgressBar, Text, useAnnouncement } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
 import type { ExportTask } from '@/hooks/export/useExportTask';
-import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
 import { ExportLimitError } from '@/services/export/exportTask';
 import { spacing } from '@/theme';
@@ -23,8 +22,8 @@ export function ExportControls({
   ...buttonProps
 }: ExportControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const missingCount = useImportPhrases().getCountValues(task.missingPhotoCount);
+  const { formatPercent, getCountValues } = useFormatter();
+  const missingCount = getCountValues(task.missingPhotoCount);
   const missingTitle =
     task.missingPhotoCount > 0 ? t('export.task.missingPhotos', missingCount) : undefined;
   useAnnouncement(missingTitle);

@@ -10,7 +10,7 @@ import type { Vehicle } from '@/domain/model';
 import { ALL_TIME, type Period } from '@/domain/period';
 import { useArchiveCounts, useRecordCount } from '@/hooks/export/useExportQueries';
 import { useArchiveExport, useCsvExport } from '@/hooks/export/useExports';
-import { useImportPhrases } from '@/hooks/import/useImportPhrases';
+import { useFormatter } from '@/hooks/useFormatter';
 import { MAX_ARCHIVE_GIGABYTES } from '@/services/export/archive/archiveFormat';
 import { spacing } from '@/theme';
 
@@ -24,7 +24,7 @@ interface ScopeProps {
 
 function ArchiveCard({ vehicle }: ScopeProps): ReactElement {
   const { t } = useTranslation();
-  const { getCountValues } = useImportPhrases();
+  const { getCountValues } = useFormatter();
   const { data: counts } = useArchiveCounts(vehicle?.id);
   const task = useArchiveExport(vehicle);
   const content =
@@ -52,7 +52,7 @@ function ArchiveCard({ vehicle }: ScopeProps): ReactElement {
 
 function CsvCard({ vehicle }: ScopeProps): ReactElement {
   const { t } = useTranslation();
-  const { getCountValues } = useImportPhrases();
+  const { getCountValues } = useFormatter();
   const [period, setPeriod] = useState<Period>(ALL_TIME);
   const { data: recordCount } = useRecordCount(vehicle?.id, period);
   const task = useCsvExport(vehicle, period);
@@ -115,7 +115,7 @@ export function ExportOptions({ vehicles }: { vehicles: Vehicle[] }): ReactEleme
             hasChevron
             icon="car-sport-outline"
             title={t('export.vehicle')}
-            detail={vehicle?.name ?? t('export.allVehicles')}
+            detail={vehicle?.name ?? t('vehicle.all')}
             onPress={() => setIsPickerVisible(true)}
           />
         </ListGroup>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice } from '@/components/ui';
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
+import { Button } from '@/components/ui';
 import type { ItemForm } from '@/hooks/health/useItemForm';
 import { spacing } from '@/theme';
 
@@ -15,7 +16,7 @@ export function ItemFormFooter({ itemForm, hasCancelButton }: ItemFormFooterProp
   const { t } = useTranslation();
   return (
     <>
-      {itemForm.hasSaveFailed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {itemForm.hasSaveFailed && <SaveFailureNotice />}
       <View style={styles.buttons}>
         {hasCancelButton && (
           <Button

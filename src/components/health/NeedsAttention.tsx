@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section } from '@/components/ui';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
+import { isOwned } from '@/domain/vehicle';
 import { findWorstItem, listAttentionItems, listSetupItems } from '@/domain/vehicleHealth';
 import { useHealthPhrases } from '@/hooks/health/useHealthPhrases';
 
@@ -22,7 +23,7 @@ export function NeedsAttention({
   const attentionItems = listAttentionItems(health);
   const setupItemCount = listSetupItems(health).length;
   const worstItem = findWorstItem(health);
-  if (vehicle.soldDate !== null || (worstItem === undefined && setupItemCount === 0)) return null;
+  if (!isOwned(vehicle) || (worstItem === undefined && setupItemCount === 0)) return null;
 
   return (
     <Section title={t('health.attention.title')}>

@@ -26,8 +26,7 @@ export function PartGroupRow(props: PartGroupRowProps): ReactElement {
       <ListRow
         title={name}
         subtitle={t('health.parts.summary', {
-          count: recordCount,
-          value: formatter.formatInteger(recordCount),
+          ...formatter.getCountValues(recordCount),
           date: formatter.formatDate(lastDate),
         })}
         icon="cog-outline"

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IntegerField } from '@/components/form/IntegerField';
 import { OdometerWarningSheet } from '@/components/form/OdometerWarningSheet';
-import { BottomSheet, Button, Field, Notice, Text } from '@/components/ui';
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
+import { BottomSheet, Button, Field, Text } from '@/components/ui';
 import type { SetupKind } from '@/domain/healthSetup';
 import type { HealthItem, Vehicle } from '@/domain/model';
 import { useSetupForm } from '@/hooks/health/useSetupForm';
@@ -82,7 +83,7 @@ export function SetupSheet({
             })}
           </Text>
         )}
-        {formSave.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
+        {formSave.error !== null && <SaveFailureNotice />}
         <Button
           label={t('common.save')}
           isLoading={formSave.isSaving}

@@ -11,12 +11,9 @@ import { spacing } from '@/theme';
 /** The count and spend of the filter, and for a period its distance and rate too. */
 export function HistorySummaryHeader({ summary }: { summary: HistorySummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatInteger, formatMoney, formatRate } = useFormatter();
+  const { formatDistance, formatMoney, formatRate, getCountValues } = useFormatter();
   const { recordCount, spendMinor, distance, unit } = summary;
-  const countText = t('history.recordCount', {
-    count: recordCount,
-    formattedCount: formatInteger(recordCount),
-  });
+  const countText = t('history.recordCount', getCountValues(recordCount));
 
   return (
     <View>

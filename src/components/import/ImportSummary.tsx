@@ -13,7 +13,6 @@ import {
   StatRow,
   Text,
 } from '@/components/ui';
-import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ImportPlan, SkipReason } from '@/services/import/plan/planTypes';
 import { spacing } from '@/theme';
@@ -85,8 +84,7 @@ export function ImportTotal({ plan, currency }: ImportTotalProps): ReactElement 
 
 function ImportFigures({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
-  const { getCountValues } = useImportPhrases();
+  const { formatInteger, getCountValues } = useFormatter();
   const notes = [
     { key: 'healthNote', icon: 'pulse-outline', count: plan.linkedRecordCount },
     { key: 'fuelNote', icon: 'speedometer-outline', count: plan.fuelReadingCount },

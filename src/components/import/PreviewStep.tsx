@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
 import { Button, Notice, Text } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
@@ -63,7 +64,7 @@ export function PreviewStep({
   const openQuestionCount = countOpenQuestions(choiceProps);
   const importFooter = (
     <>
-      {write.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {write.error !== null && <SaveFailureNotice />}
       {openQuestionCount > 0 && (
         <Text variant="secondary" tone="subtle" align="center">
           {t('import.preview.answerFirst', { count: openQuestionCount })}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section } from '@/components/ui';
 
-const pageIcons = {
+const PAGE_ICONS = {
   support: 'help-buoy-outline',
   privacy: 'shield-checkmark-outline',
   terms: 'document-text-outline',
@@ -12,7 +12,7 @@ const pageIcons = {
   licenses: 'code-slash-outline',
 } as const;
 
-export function LegalLinks({ pages }: { pages: (keyof typeof pageIcons)[] }): ReactElement {
+export function LegalLinks({ pages }: { pages: (keyof typeof PAGE_ICONS)[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('legal.about.links')}>
@@ -22,7 +22,7 @@ export function LegalLinks({ pages }: { pages: (keyof typeof pageIcons)[] }): Re
             key={page}
             hasChevron
             title={t(`legal.${page}.title`)}
-            icon={pageIcons[page]}
+            icon={PAGE_ICONS[page]}
             onPress={() => router.push(`/${page}`)}
           />
         ))}

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IntegerField } from '@/components/form/IntegerField';
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
 import {
   Button,
   ConfirmSheet,
   FormScreen,
   ListGroup,
   ListItem,
-  Notice,
   Text,
   useDiscardConfirmation,
   useInitialRowLimit,
@@ -37,7 +37,7 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
   const vehicles = summaries.map((summary) => summary.vehicle);
   const { control, formState, handleSubmit } = useFleetReadingsForm(vehicles);
   const { discardSheet, leaveForm } = useDiscardConfirmation(formState.isDirty);
-  const saver = useFleetReadingsSave(vehicles, (count) => {
+  const formSave = useFleetReadingsSave(vehicles, (count) => {
     showToast({ tone: 'success', message: t('odometer.all.saved', { count }) });
     leaveForm();
   });
@@ -56,11 +56,11 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
       title={t('odometer.all.title')}
       footer={
         <>
-          {saver.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
+          {formSave.error !== null && <SaveFailureNotice />}
           <SaveButton
             control={control}
-            isLoading={saver.isSaving}
-            onPress={() => handleSubmit(saver.save)()}
+            isLoading={formSave.isSaving}
+            onPress={() => handleSubmit(formSave.save)()}
           />
         </>
       }
@@ -91,13 +91,13 @@ export function FleetReadingsScreen(props: { summaries: VehicleSummary[] }): Rea
         ))}
       </ListGroup>
       <ConfirmSheet
-        isVisible={saver.warning !== null}
+        isVisible={formSave.warning !== null}
         title={t('odometer.all.warningTitle')}
-        message={saver.warning?.map(describeWarning).join('\n') ?? ''}
+        message={formSave.warning?.map(describeWarning).join('\n') ?? ''}
         confirmLabel={t('validation.odometerWarning.confirm')}
         cancelLabel={t('validation.odometerWarning.cancel')}
-        onConfirm={saver.confirmWarning}
-        onClose={saver.dismissWarning}
+        onConfirm={formSave.confirmWarning}
+        onClose={formSave.dismissWarning}
       />
       {discardSheet}
     </FormScreen>

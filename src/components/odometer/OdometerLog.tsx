@@ -38,7 +38,7 @@ export function OdometerLog({ summary }: { summary: VehicleSummary }): ReactElem
 
   const form = useReadingForm(vehicle, null);
   const { discardSheet, leaveForm } = useDiscardConfirmation(form.formState.isDirty);
-  const saver = useReadingSave(vehicle, null, () => leaveForm());
+  const formSave = useReadingSave(vehicle, null, () => leaveForm());
 
   function describeProgress(
     reading: OdometerReading,
@@ -56,7 +56,7 @@ export function OdometerLog({ summary }: { summary: VehicleSummary }): ReactElem
       <ReadingFields
         autoFocus
         form={form}
-        saver={saver}
+        formSave={formSave}
         unit={vehicle.unit}
         hint={t('odometer.currentHint', { value: formatDistance(currentOdometer, vehicle.unit) })}
       />

@@ -7,6 +7,7 @@ import type { Stored } from '@/db/syncedRows';
 import type { OdometerReading, Vehicle } from '@/domain/model';
 import { useReadingForm, useReadingSave } from '@/hooks/odometer/useReadingForm';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
 
 import { ReadingFields } from './ReadingFields';
 
@@ -19,18 +20,15 @@ interface ReadingEditorProps {
 export function ReadingEditor({ vehicle, reading, onDone }: ReadingEditorProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showSaveFailure = useSaveFailureToast();
   const form = useReadingForm(vehicle, reading);
-  const saver = useReadingSave(vehicle, reading, onDone);
+  const formSave = useReadingSave(vehicle, reading, onDone);
   const deletion = useDatabaseMutation(deleteReadings);
   const restoration = useDatabaseMutation(saveReadings);
 
-  function showFailure(): void {
-    showToast({ tone: 'danger', message: t('common.saveFailed') });
-  }
-
   function restoreReading(): void {
     // Without a revision, the save is based on the tombstone.
-    restoration.mutateAsync([{ ...reading, revision: undefined }]).catch(showFailure);
+    restoration.mutateAsync([{ ...reading, revision: undefined }]).catch(showSaveFailure);
   }
 
   function finishDeletion(): void {
@@ -43,13 +41,13 @@ export function ReadingEditor({ vehicle, reading, onDone }: ReadingEditorProps):
 
   return (
     <>
-      <ReadingFields form={form} saver={saver} unit={vehicle.unit} />
+      <ReadingFields form={form} formSave={formSave} unit={vehicle.unit} />
       <Button
         variant="dangerText"
         icon="trash-outline"
         label={t('odometer.deleteReading')}
         isLoading={deletion.isPending}
-        onPress={() => deletion.mutateAsync([reading.id]).then(finishDeletion, showFailure)}
+        onPress={() => deletion.mutateAsync([reading.id]).then(finishDeletion, showSaveFailure)}
       />
     </>
   );

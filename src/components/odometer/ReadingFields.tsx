@@ -5,7 +5,8 @@ import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { IntegerField } from '@/components/form/IntegerField';
 import { OdometerWarningSheet } from '@/components/form/OdometerWarningSheet';
-import { Button, Notice } from '@/components/ui';
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
+import { Button } from '@/components/ui';
 import type { DistanceUnit } from '@/domain/model';
 import type { OdometerEntry, OdometerWarning } from '@/domain/odometer';
 import type { FormSave } from '@/hooks/form/useFormSave';
@@ -13,7 +14,7 @@ import type { ReadingForm } from '@/hooks/odometer/useReadingForm';
 
 interface ReadingFieldsProps {
   form: ReadingForm;
-  saver: FormSave<OdometerEntry, OdometerWarning>;
+  formSave: FormSave<OdometerEntry, OdometerWarning>;
   unit: DistanceUnit;
   hint?: string;
   autoFocus?: boolean;
@@ -22,7 +23,7 @@ interface ReadingFieldsProps {
 /** The fields and the Save button of a new or an edited reading. */
 export function ReadingFields({
   form,
-  saver,
+  formSave,
   unit,
   ...valueProps
 }: ReadingFieldsProps): ReactElement {
@@ -40,17 +41,17 @@ export function ReadingFields({
         />
         <DateField control={control} name="date" label={t('odometer.date')} />
       </FieldRow>
-      {saver.error !== null && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {formSave.error !== null && <SaveFailureNotice />}
       <Button
         label={t('odometer.save')}
-        isLoading={saver.isSaving}
-        onPress={() => handleSubmit(saver.save)()}
+        isLoading={formSave.isSaving}
+        onPress={() => handleSubmit(formSave.save)()}
       />
       <OdometerWarningSheet
-        warning={saver.warning}
+        warning={formSave.warning}
         unit={unit}
-        onConfirm={saver.confirmWarning}
-        onClose={saver.dismissWarning}
+        onConfirm={formSave.confirmWarning}
+        onClose={formSave.dismissWarning}
       />
     </>
   );

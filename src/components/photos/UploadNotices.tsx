@@ -16,13 +16,13 @@ interface UploadFailureNoticeProps {
 export function UploadFailureNotice(props: UploadFailureNoticeProps): ReactElement {
   const { failure, count, recordId } = props;
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const retryAction = useRetryAction(recordId);
   return (
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      title={t('photos.upload.failed', { count, value: formatInteger(count) })}
+      title={t('photos.upload.failed', getCountValues(count))}
       message={t(`photos.failure.${failure}`)}
       action={retryAction}
     />
@@ -38,7 +38,7 @@ export function InterruptedUploadsNotice(): ReactElement | null {
 /** Warns, before a sign-out, of photos that exist only on this phone. */
 export function UnsentPhotosNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const summary = useUploadSummary();
   const count = summary ? summary.pendingCount + summary.failedCount : 0;
   if (count === 0) return null;
@@ -46,7 +46,7 @@ export function UnsentPhotosNotice(): ReactElement | null {
     <Notice
       tone="warning"
       icon="image-outline"
-      message={t('photos.upload.signOutWarning', { count, value: formatInteger(count) })}
+      message={t('photos.upload.signOutWarning', getCountValues(count))}
     />
   );
 }

@@ -9,10 +9,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 /** For Settings. With failed uploads, it opens a record that has one. */
 export function UploadSummaryRow({ summary }: { summary: UploadSummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const { pendingCount, failedCount, failedRecordId } = summary;
   const formatCount = (key: 'pending' | 'failed', count: number): string =>
-    t(`photos.upload.${key}`, { count, value: formatInteger(count) });
+    t(`photos.upload.${key}`, getCountValues(count));
 
   if (failedRecordId === null) {
     return <ListRow icon="images-outline" title={formatCount('pending', pendingCount)} />;

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getItemIcon } from '@/components/health/healthAppearance';
+import { openItemGuide } from '@/components/health/healthNavigation';
 import { Card, ListGroup, ListRow, Section, Text } from '@/components/ui';
 import type { RecordView } from '@/db/records/recordQueries';
 import { calculateTotalAdjustment } from '@/domain/money';
@@ -11,12 +11,12 @@ import { listCoveredItems } from '@/i18n/recordPhrases';
 
 import { PartRow } from './PartRow';
 
-interface RecordSectionProps {
+interface DetailSectionProps {
   view: RecordView;
 }
 
 /** Renders nothing for a record that has only a total. */
-export function RecordCosts({ view: { record } }: RecordSectionProps): ReactElement | null {
+export function RecordCosts({ view: { record } }: DetailSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   if (record.parts.length === 0 && record.laborMinor === 0) return null;
@@ -39,7 +39,7 @@ export function RecordCosts({ view: { record } }: RecordSectionProps): ReactElem
   );
 }
 
-export function RecordItems({ view }: RecordSectionProps): ReactElement | null {
+export function RecordItems({ view }: DetailSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const items = listCoveredItems(t, view);
   if (items.length === 0) return null;
@@ -53,7 +53,7 @@ export function RecordItems({ view }: RecordSectionProps): ReactElement | null {
             hasChevron
             icon={getItemIcon(key)}
             title={name}
-            onPress={() => router.push(`/vehicles/${view.record.vehicleId}/items/${key}`)}
+            onPress={() => openItemGuide({ vehicleId: view.record.vehicleId, key })}
           />
         ))}
       </ListGroup>
@@ -61,7 +61,7 @@ export function RecordItems({ view }: RecordSectionProps): ReactElement | null {
   );
 }
 
-export function RecordNotes({ view: { record } }: RecordSectionProps): ReactElement | null {
+export function RecordNotes({ view: { record } }: DetailSectionProps): ReactElement | null {
   const { t } = useTranslation();
   if (record.notes === '') return null;
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
 import { openItemGuide } from '@/components/health/healthNavigation';
 import { StaleOdometerPrompt } from '@/components/health/StaleOdometerPrompt';
 import {
@@ -41,7 +42,7 @@ export function NotificationList({ entries, summaries }: NotificationFeed): Reac
 
   const notices = (
     <View style={styles.notices}>
-      {markRead.isError && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {markRead.isError && <SaveFailureNotice />}
       {hasCheckFailed && (
         <Notice
           tone="danger"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { ListGroup, Section, SwitchRow } from '@/components/ui';
-import { isOwned } from '@/domain/garage';
+import { isOwned } from '@/domain/vehicle';
 import { useSetting } from '@/hooks/useSetting';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
 
@@ -13,7 +13,7 @@ export function ReminderSettingsSection(): ReactElement {
   const { t } = useTranslation();
   const [isEnabled, setIsEnabled] = useSetting('areRemindersEnabled');
   const [widgetVehicleId, setWidgetVehicleId] = useSetting('widgetVehicleId');
-  const vehicles = (useVehicles().data ?? []).filter((vehicle) => isOwned({ vehicle }));
+  const vehicles = (useVehicles().data ?? []).filter(isOwned);
   const widgetVehicle = vehicles.find(({ id }) => id === widgetVehicleId) ?? vehicles[0];
 
   return (

@@ -5,8 +5,6 @@ import { ConfirmSheet } from '@/components/ui';
 import { useSaveCurrency } from '@/hooks/settings/useSaveCurrency';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useLocale } from '@/hooks/useLocale';
-import { createFormatter } from '@/i18n/formatter';
 
 const EXAMPLE_AMOUNT_MINOR = 12_000;
 
@@ -23,12 +21,11 @@ export function CurrencyChangeSheet({
   onSaved,
 }: CurrencyChangeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
   const formatter = useFormatter();
   const currentCurrency = useCurrency();
   const save = useSaveCurrency();
   const nextCurrency = currency ?? currentCurrency;
-  const nextFormatter = createFormatter({ locale, currency: nextCurrency });
+  const nextFormatter = useFormatter(nextCurrency);
 
   function closeSheet(): void {
     save.reset();

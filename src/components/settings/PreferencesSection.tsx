@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Section } from '@/components/ui';
+import { DISTANCE_UNITS } from '@/domain/model';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useSetting } from '@/hooks/useSetting';
 import { LANGUAGES } from '@/i18n/i18n';
@@ -31,10 +32,10 @@ export function PreferencesSection(): ReactElement {
           title={t('settings.unit.title')}
           icon="speedometer-outline"
           hint={t('settings.unit.hint')}
-          options={[
-            { value: 'mi', label: t('settings.unit.mi') },
-            { value: 'km', label: t('settings.unit.km') },
-          ]}
+          options={DISTANCE_UNITS.map((value) => ({
+            value,
+            label: t(`vehicle.unit.${value}`),
+          }))}
           value={distanceUnit}
           onChange={setDistanceUnit}
         />

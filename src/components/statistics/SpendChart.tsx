@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BarChart } from '@/components/chart/BarChart';
 import { AMOUNT_TICK_STEP } from '@/components/chart/geometry';
+import { openHistory } from '@/components/history/historyNavigation';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getYear } from '@/domain/calendarDate';
@@ -12,8 +13,6 @@ import type { SpendBucket, SpendSeries } from '@/domain/spendSeries';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Formatter } from '@/i18n/formatter';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
-
-import { openHistory } from './historyNavigation';
 
 interface SpendChartProps {
   series: SpendSeries;
@@ -54,10 +53,7 @@ export function SpendChart(props: SpendChartProps): ReactElement | null {
   const { startDate, recordCount, spendMinor, repairSpendMinor } = bucket;
   const name = unit === 'year' ? String(getYear(startDate)) : formatter.formatMonth(startDate);
   const amount = formatter.formatMoney(spendMinor);
-  const countText = t('history.recordCount', {
-    count: recordCount,
-    formattedCount: formatter.formatInteger(recordCount),
-  });
+  const countText = t('history.recordCount', formatter.getCountValues(recordCount));
   const openRecords = (): void => openHistory({ vehicleId, range: bucket });
   const otherColor = separatesRepairs ? colors.series[4] : colors.primaryText;
 
@@ -65,10 +61,10 @@ export function SpendChart(props: SpendChartProps): ReactElement | null {
     <>
       <BarChart
         label={t(`statistics.spendBy.${unit}`)}
-        bars={buckets.map((each) => ({
-          value: each.spendMinor,
-          partValue: separatesRepairs ? each.repairSpendMinor : 0,
-          axisLabel: getAxisLabel(series, each.startDate, formatter),
+        bars={buckets.map((barBucket) => ({
+          value: barBucket.spendMinor,
+          partValue: separatesRepairs ? barBucket.repairSpendMinor : 0,
+          axisLabel: getAxisLabel(series, barBucket.startDate, formatter),
         }))}
         scale={{ minTickStep: AMOUNT_TICK_STEP, formatTick: formatter.formatCompactMoney }}
         selection={{

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { openHistory } from '@/components/history/historyNavigation';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
 import { Card, EmptyState, Section, Stat, StatRow, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -12,7 +13,6 @@ import { sumSpend } from '@/domain/spendSeries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
-import { openHistory } from './historyNavigation';
 import { NoSpendState } from './NoSpendState';
 import { ShareRow } from './ShareRow';
 import { SpendChart } from './SpendChart';

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UploadSummaryRow } from '@/components/photos/UploadSummaryRow';
-import { type IconName, ListGroup, ListRow, Section, SwitchRow, useToast } from '@/components/ui';
+import { type IconName, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useUploadSummary } from '@/hooks/photos/usePhotos';
 import { type BackupSummary, useBackupSummary } from '@/hooks/sync/useBackupSummary';
 import { useReviewEntryCount } from '@/hooks/sync/useReview';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
 import type { Tone } from '@/theme';
 
 const APPEARANCE_BY_STATE: Record<BackupSummary['state'], { icon: IconName; iconTone: Tone }> = {
@@ -20,8 +21,8 @@ const APPEARANCE_BY_STATE: Record<BackupSummary['state'], { icon: IconName; icon
 
 export function BackupSettingsSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
-  const showToast = useToast();
+  const { getCountValues } = useFormatter();
+  const showSaveFailure = useSaveFailureToast();
   const { sync, services } = useAccount();
   const { state, ...texts } = useBackupSummary();
   const count = useReviewEntryCount();
@@ -29,9 +30,7 @@ export function BackupSettingsSection(): ReactElement {
   const isPaused = state === 'paused';
 
   function setEnabled(isEnabled: boolean): void {
-    sync
-      .setPaused(!isEnabled)
-      .catch(() => showToast({ tone: 'danger', message: t('common.saveFailed') }));
+    sync.setPaused(!isEnabled).catch(showSaveFailure);
   }
 
   return (
@@ -60,7 +59,7 @@ export function BackupSettingsSection(): ReactElement {
           <ListRow
             icon="layers-outline"
             title={t('sync.review.title')}
-            subtitle={t('sync.review.needed', { count, value: formatInteger(count) })}
+            subtitle={t('sync.review.needed', getCountValues(count))}
             subtitleTone="warning"
             hasChevron
             onPress={() => router.push('/review')}

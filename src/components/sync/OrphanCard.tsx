@@ -14,7 +14,7 @@ export function OrphanCard({
   onDecide,
 }: ReviewEntryProps & { group: OrphanGroup }): ReactElement {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const { parent, orphanCount: count } = group;
   const parentType = parent.type === 'vehicle' ? 'vehicle' : 'serviceRecord';
 
@@ -22,7 +22,7 @@ export function OrphanCard({
     <ReviewCard
       subject={parent}
       phrases={phrases}
-      explanation={t(`sync.orphan.${parentType}`, { count, value: formatInteger(count) })}
+      explanation={t(`sync.orphan.${parentType}`, getCountValues(count))}
     >
       <ReviewActions>
         <Button

@@ -71,10 +71,7 @@ export function ReviewEntries({ review, onDecide }: ReviewEntriesProps): ReactEl
       )}
       {hiddenCount > 0 && (
         <Text variant="secondary" tone="subtle" align="center">
-          {t('sync.review.more', {
-            count: hiddenCount,
-            value: formatter.formatInteger(hiddenCount),
-          })}
+          {t('sync.review.more', formatter.getCountValues(hiddenCount))}
         </Text>
       )}
     </View>

@@ -15,7 +15,7 @@ import { spacing } from '@/theme';
 /** Shows the most urgent thing that Garage has to say about backup, if there is one. */
 export function SyncNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const status = useSyncStatus();
   const count = useReviewEntryCount();
 
@@ -33,7 +33,7 @@ export function SyncNotice(): ReactElement | null {
   return (
     <Notice
       icon="layers-outline"
-      title={t('sync.review.needed', { count, value: formatInteger(count) })}
+      title={t('sync.review.needed', getCountValues(count))}
       message={t('sync.review.neededHint')}
       action={{ label: t('sync.review.open'), onPress: () => router.push('/review') }}
     />

@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 /** Warns, before a sign-out, of changes that exist only on this phone. */
 export function UnsyncedChangesNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const counts = useUnsyncedCounts();
   const count = counts ? counts.waitingCount + counts.rejectedCount : 0;
   if (count === 0) return null;
@@ -16,7 +16,7 @@ export function UnsyncedChangesNotice(): ReactElement | null {
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      message={t('sync.signOutWarning', { count, value: formatInteger(count) })}
+      message={t('sync.signOutWarning', getCountValues(count))}
     />
   );
 }

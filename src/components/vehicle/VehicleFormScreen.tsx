@@ -19,7 +19,7 @@ export function VehicleFormScreen({ original }: { original: VehicleSummary | nul
   const { formatDate, formatDistance } = useFormatter();
   const { control, formState, getValues, handleSubmit } = useVehicleForm(original);
   const { discardSheet, leaveForm } = useDiscardConfirmation(formState.isDirty);
-  const saver = useVehicleSave(original, (vehicleId) =>
+  const formSave = useVehicleSave(original, (vehicleId) =>
     original ? leaveForm() : leaveForm(() => router.replace(`/vehicles/${vehicleId}`)),
   );
   const inputUnit = original?.vehicle.unit ?? getValues('unit');
@@ -37,11 +37,13 @@ export function VehicleFormScreen({ original }: { original: VehicleSummary | nul
       title={original ? t('vehicle.form.editTitle') : t('vehicle.form.newTitle')}
       footer={
         <>
-          {saver.error !== null && <Notice tone="danger" message={describeError(saver.error)} />}
+          {formSave.error !== null && (
+            <Notice tone="danger" message={describeError(formSave.error)} />
+          )}
           <Button
             label={t('vehicle.form.save')}
-            isLoading={saver.isSaving}
-            onPress={() => handleSubmit(saver.save)()}
+            isLoading={formSave.isSaving}
+            onPress={() => handleSubmit(formSave.save)()}
           />
         </>
       }
@@ -55,10 +57,10 @@ export function VehicleFormScreen({ original }: { original: VehicleSummary | nul
         />
       )}
       <OdometerWarningSheet
-        warning={saver.warning}
+        warning={formSave.warning}
         unit={inputUnit}
-        onConfirm={saver.confirmWarning}
-        onClose={saver.dismissWarning}
+        onConfirm={formSave.confirmWarning}
+        onClose={formSave.dismissWarning}
       />
       {discardSheet}
     </FormScreen>

@@ -2,17 +2,19 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, IconButton, type MenuAction, MenuSheet, useToast } from '@/components/ui';
+import { ConfirmSheet, IconButton, type MenuAction, MenuSheet } from '@/components/ui';
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
 import type { Stored } from '@/db/syncedRows';
 import { saveVehicles } from '@/db/vehicles/vehicleWrites';
 import type { CalendarDate, Vehicle } from '@/domain/model';
+import { isOwned } from '@/domain/vehicle';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
 
 /** The header button of Overview, with its sheets. */
 export function VehicleMenu({ vehicle }: { vehicle: Stored<Vehicle> }): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showSaveFailure = useSaveFailureToast();
   const currentDate = useCurrentDate();
   const [openSheet, setOpenSheet] = useState<'menu' | 'sold' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -23,7 +25,7 @@ export function VehicleMenu({ vehicle }: { vehicle: Stored<Vehicle> }): ReactEle
   function saveSoldDate(soldDate: CalendarDate | null): void {
     closeSheet();
     soldDateMutation.mutate(soldDate, {
-      onError: () => showToast({ tone: 'danger', message: t('common.saveFailed') }),
+      onError: showSaveFailure,
     });
   }
 
@@ -43,7 +45,7 @@ export function VehicleMenu({ vehicle }: { vehicle: Stored<Vehicle> }): ReactEle
       icon: 'document-text-outline',
       onPress: () => router.push(`/vehicles/${vehicle.id}/report`),
     },
-    vehicle.soldDate === null
+    isOwned(vehicle)
       ? {
           label: t('vehicle.menu.markSold'),
           icon: 'pricetag-outline',

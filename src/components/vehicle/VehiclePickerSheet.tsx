@@ -91,7 +91,7 @@ function VehicleOptions(props: VehicleOptionsProps): ReactElement {
           <ListGroup>
             {onSelectAll && search === '' && (
               <OptionRow
-                title={t('history.allVehicles')}
+                title={t('vehicle.all')}
                 icon="albums-outline"
                 isSelected={selectedId === null}
                 onPress={() => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import { isOwned } from '@/domain/vehicle';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
 
 import { VehiclePickerSheet } from './VehiclePickerSheet';
@@ -31,7 +32,7 @@ export function VehicleSwitcher({
     <VehiclePickerSheet
       isVisible={isVisible}
       title={t('vehicle.overview.switchVehicle')}
-      vehicles={vehicles.filter(({ id, soldDate }) => soldDate === null || id === vehicleId)}
+      vehicles={vehicles.filter((vehicle) => isOwned(vehicle) || vehicle.id === vehicleId)}
       selectedId={vehicleId}
       onSelect={(selectedId) => router.setParams({ vehicleId: selectedId })}
       onClose={onClose}

@@ -34,6 +34,7 @@ import {
   type CumulativeSpend,
   type SpendSeries,
 } from '@/domain/spendSeries';
+import { isOwned } from '@/domain/vehicle';
 
 import type { Executor } from '../database';
 import { findVehicleHealthSummary, type VehicleHealthSummary } from '../health/healthQueries';
@@ -199,6 +200,6 @@ export async function readAnalytics(
     spendSeries: buildSpendSeries(monthlySpend, resolvePeriod(ALL_TIME, endDate), endDate),
     costTrend: buildCostTrend(await measureRanges(executor, vehicleId, windows)),
     recurringIssues: await readRecurringIssues(executor, { vehicleId, endDate }),
-    outlook: vehicle.soldDate === null ? await readOutlook(executor, summary, log) : null,
+    outlook: isOwned(vehicle) ? await readOutlook(executor, summary, log) : null,
   };
 }

@@ -5,6 +5,7 @@ import { calculateCostPerDistance, convertCostPerDistance } from '@/domain/costP
 import { convertDistance } from '@/domain/distance';
 import type { CalendarDate, DistanceUnit, Vehicle } from '@/domain/model';
 import type { DateRange } from '@/domain/period';
+import { isOwned } from '@/domain/vehicle';
 import type { HealthScore } from '@/domain/vehicleHealth';
 
 import type { Executor } from '../database';
@@ -49,7 +50,7 @@ export async function listComparedVehicles(
         spend: spendMinor,
         costPerDistance:
           rateMinor === null ? null : convertCostPerDistance(rateMinor, vehicle.unit, unit),
-        score: vehicle.soldDate === null ? health.score : null,
+        score: isOwned(vehicle) ? health.score : null,
       },
     };
   });

@@ -1,9 +1,8 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { noop } from 'es-toolkit';
 import { useRef, useState } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { Executor, Transaction } from '@/db/database';
+import { playSuccessHaptic } from '@/hooks/playSuccessHaptic';
 
 interface FormSaveOptions<Input, Warning> {
   write: (transaction: Transaction, input: Input) => Promise<unknown>;
@@ -64,7 +63,7 @@ export function useFormSave<Input, Warning = never>({
       setLocked(false);
       return;
     }
-    notificationAsync(NotificationFeedbackType.Success).catch(noop);
+    playSuccessHaptic();
     onSaved(input);
   }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatter } from '@/hooks/useFormatter';
 import {
   ImportError,
   MAX_COLUMN_COUNT,
@@ -8,16 +9,12 @@ import {
   MAX_VEHICLE_COUNT,
 } from '@/services/import/importError';
 
-import { useFormatter } from '../useFormatter';
-
 interface EntryCounts {
   recordCount: number;
   readingCount: number;
 }
 
 interface ImportPhrases {
-  /** The values of a plural message: `count` selects the form, and `value` is shown. */
-  getCountValues(count: number): { count: number; value: string };
   /** `12 records and 30 odometer readings` */
   formatContent(counts: EntryCounts): string;
   /** Like `formatContent`, but names the readings only when there are no records. */
@@ -29,14 +26,13 @@ interface ImportPhrases {
 
 export function useImportPhrases(): ImportPhrases {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { formatInteger, getCountValues } = useFormatter();
   const limits = {
     megabytes: formatInteger(MAX_FILE_MEGABYTES),
     rows: formatInteger(MAX_ROW_COUNT),
     columns: formatInteger(MAX_COLUMN_COUNT),
     vehicles: formatInteger(MAX_VEHICLE_COUNT),
   };
-  const getCountValues = (count: number) => ({ count, value: formatInteger(count) });
 
   function formatContent({ recordCount, readingCount }: EntryCounts): string {
     const records = t('import.counts.records', getCountValues(recordCount));
@@ -54,7 +50,6 @@ export function useImportPhrases(): ImportPhrases {
   }
 
   return {
-    getCountValues,
     formatContent,
     formatMainContent: ({ recordCount, readingCount }) =>
       formatContent({ recordCount, readingCount: recordCount === 0 ? readingCount : 0 }),

@@ -1,8 +1,6 @@
-import { noop } from 'es-toolkit';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-
 import type { ImportBatch } from '@/db/import/importBatches';
 import type { Vehicle } from '@/domain/model';
+import { playSuccessHaptic } from '@/hooks/playSuccessHaptic';
 import type { TaskOptions } from '@/services/export/exportTask';
 
 import { type Task, useTask } from '../useTask';
@@ -27,7 +25,7 @@ export function useImportWrite(onImported: (outcome: ImportOutcome) => void): Im
     start: (write) =>
       task.start(async (options) => {
         onImported(await write(options));
-        notificationAsync(NotificationFeedbackType.Success).catch(noop);
+        playSuccessHaptic();
       }),
   };
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatter } from '@/hooks/useFormatter';
 import { ALL_CURRENCIES, type Ambiguity } from '@/services/import/plan/planTypes';
 import { parseAmountCell } from '@/services/import/values/numbers';
 
-import { useFormatter } from '../useFormatter';
 import { useImportPhrases } from './useImportPhrases';
 
 interface QuestionText {
@@ -17,8 +17,8 @@ const MARK_NAMES = { '.': 'point', ',': 'comma' } as const;
 /** Words an ambiguity as a question whose options show what each answer would mean. */
 export function useQuestionText(ambiguity: Ambiguity): QuestionText {
   const { t } = useTranslation();
-  const { formatDate, formatInteger, formatMoney } = useFormatter();
-  const { formatRowCount, getCountValues } = useImportPhrases();
+  const { formatDate, formatInteger, formatMoney, getCountValues } = useFormatter();
+  const { formatRowCount } = useImportPhrases();
 
   switch (ambiguity.kind) {
     case 'separator':

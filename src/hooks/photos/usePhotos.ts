@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { type Action, useToast } from '@/components/ui';
+import type { Action } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { listRecordPhotos, type Photo } from '@/db/photos/photoQueries';
 import {
@@ -10,6 +10,7 @@ import {
   retryFailedUploads,
   type UploadSummary,
 } from '@/db/photos/uploadStates';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
 import { areUploadsPaused } from '@/services/photos/accountPhotos';
 
 import { useDatabaseMutation } from '../useDatabaseMutation';
@@ -42,7 +43,7 @@ export function useAreUploadsPaused(): boolean {
 /** Retries the failed uploads of `recordId`, or all of them. */
 export function useRetryAction(recordId?: string): Action {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showSaveFailure = useSaveFailureToast();
   const { mutate } = useDatabaseMutation((transaction) =>
     retryFailedUploads(transaction, recordId),
   );
@@ -50,7 +51,7 @@ export function useRetryAction(recordId?: string): Action {
     label: t('photos.upload.retry'),
     onPress: () =>
       mutate(undefined, {
-        onError: () => showToast({ tone: 'danger', message: t('common.saveFailed') }),
+        onError: showSaveFailure,
       }),
   };
 }

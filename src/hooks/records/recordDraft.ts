@@ -18,14 +18,14 @@ const recordDraftSchema = z.object({
   values: recordFormValuesSchema,
 });
 
-export type RecordDraft = z.infer<typeof recordDraftSchema>;
+export type RecordFormDraft = z.infer<typeof recordDraftSchema>;
 
 /** Returns the stored draft in the current locale and `unit`, or null if there is none. */
 export function restoreDraft(
   content: unknown,
   formatter: Formatter,
   unit: DistanceUnit,
-): RecordDraft | null {
+): RecordFormDraft | null {
   const draft = recordDraftSchema.safeParse(content).data;
   if (draft === undefined) return null;
 

@@ -7,7 +7,7 @@ import { deleteDraft, saveDraft } from '@/db/drafts';
 
 import { useDatabaseMutation } from '../useDatabaseMutation';
 import { useFormatter } from '../useFormatter';
-import type { RecordDraft } from './recordDraft';
+import type { RecordFormDraft } from './recordDraft';
 import type { RecordFormValues } from './recordFormValues';
 import type { RecordFormSession } from './useRecordFormSession';
 
@@ -26,7 +26,7 @@ export function useRecordDraft(
   const dateOrder = useFormatter().datePattern.order;
   const isClosed = useRef(false);
 
-  const draftWrite = useDatabaseMutation((transaction, draft: RecordDraft | null) =>
+  const draftWrite = useDatabaseMutation((transaction, draft: RecordFormDraft | null) =>
     draft ? saveDraft(transaction, draftKey, draft) : deleteDraft(transaction, draftKey),
   );
   const storeValues = useDebouncedCallback((values: RecordFormValues) => {

@@ -26,7 +26,7 @@ type SaveQuestion = { request: SaveRequest } & (
 export interface RecordSubmission {
   submit: (request: SaveRequest) => Promise<void>;
   isSaving: boolean;
-  hasFailed: boolean;
+  hasSaveFailed: boolean;
   odometerWarning: OdometerWarning | null;
   confirmOdometer: () => Promise<void>;
   isAskingPayer: boolean;
@@ -87,7 +87,7 @@ export function useRecordSubmission(
   return {
     submit: save,
     isSaving: formSave.isSaving,
-    hasFailed: formSave.error !== null,
+    hasSaveFailed: formSave.error !== null,
     odometerWarning: question?.kind === 'odometer' ? question.warning : null,
     async confirmOdometer() {
       if (question) await save({ ...question.request, isOdometerConfirmed: true });

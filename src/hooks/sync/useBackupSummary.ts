@@ -3,8 +3,8 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Timestamp } from '@/domain/model';
+import { useFormatter } from '@/hooks/useFormatter';
 
-import { useFormatter } from '../useFormatter';
 import { useServices } from '../useServices';
 import { useSyncStatus, useUnsyncedCounts } from './useSyncStatus';
 
@@ -18,13 +18,13 @@ export interface BackupSummary {
 
 export function useBackupSummary(): BackupSummary {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { getCountValues } = useFormatter();
   const { isPaused, isRestored, isRunning, failure, lastSyncedAt } = useSyncStatus();
   const { waitingCount = 0, rejectedCount = 0 } = useUnsyncedCounts() ?? {};
   const lastBackup = useLastBackupText(lastSyncedAt);
 
   const formatCount = (key: 'waiting' | 'rejected', count: number) =>
-    count > 0 ? t(`sync.backup.${key}`, { count, value: formatInteger(count) }) : null;
+    count > 0 ? t(`sync.backup.${key}`, getCountValues(count)) : null;
   const unsynced = formatCount('waiting', waitingCount) ?? formatCount('rejected', rejectedCount);
 
   if (isPaused) {

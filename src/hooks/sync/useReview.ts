@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui';
 import type { ChangeTopic, Transaction } from '@/db/database';
 import { countReviewEntries, readReview, type Review } from '@/db/review/review';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
 
 import { useDatabaseMutation } from '../useDatabaseMutation';
 import { useDatabaseQuery } from '../useDatabaseQuery';
@@ -32,14 +32,14 @@ export interface ReviewDecision {
 
 /** Returns a function that saves a decision and reports the outcome in a toast. */
 export function useSaveReviewDecision(): (decision: ReviewDecision) => void {
-  const { t } = useTranslation();
   const showToast = useToast();
+  const showSaveFailure = useSaveFailureToast();
   const mutation = useDatabaseMutation((transaction, { write }: ReviewDecision) =>
     write(transaction),
   );
   return (decision) =>
     mutation.mutate(decision, {
       onSuccess: () => decision.successMessage && showToast({ message: decision.successMessage }),
-      onError: () => showToast({ tone: 'danger', message: t('common.saveFailed') }),
+      onError: showSaveFailure,
     });
 }

@@ -2,13 +2,8 @@ import { partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
-import {
-  type GarageSortKey,
-  isOwned,
-  MAX_PERSONAL_VEHICLE_COUNT,
-  sortGarage,
-} from '@/domain/garage';
-import { searchVehicles } from '@/domain/vehicle';
+import { type GarageSortKey, MAX_PERSONAL_VEHICLE_COUNT, sortGarage } from '@/domain/garage';
+import { isOwned, searchVehicles } from '@/domain/vehicle';
 
 export interface GarageList {
   isFleet: boolean;
@@ -24,16 +19,17 @@ export interface GarageList {
 export function useGarageList(summaries: VehicleHealthSummary[]): GarageList {
   const [search, setSearch] = useState('');
   const [sortKey, setSortKey] = useState<GarageSortKey>('name');
-  const isFleet = summaries.filter(isOwned).length > MAX_PERSONAL_VEHICLE_COUNT;
+  const isFleet =
+    summaries.filter(({ vehicle }) => isOwned(vehicle)).length > MAX_PERSONAL_VEHICLE_COUNT;
 
   const [owned, sold] = useMemo(() => {
-    if (!isFleet) return partition(summaries, isOwned);
+    if (!isFleet) return partition(summaries, ({ vehicle }) => isOwned(vehicle));
     const matches = searchVehicles(
       sortGarage(summaries, sortKey),
       search,
       ({ vehicle }) => vehicle,
     );
-    return partition(matches, isOwned);
+    return partition(matches, ({ vehicle }) => isOwned(vehicle));
   }, [summaries, isFleet, search, sortKey]);
 
   return { isFleet, owned, sold, search, setSearch, sortKey, setSortKey };

@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { runReminderCheck } from '@/db/reminders/reminderCheck';
 import { toCalendarDate } from '@/domain/calendarDate';
-import { isOwned } from '@/domain/garage';
 import type { CalendarDate } from '@/domain/model';
+import { isOwned } from '@/domain/vehicle';
 import { findWorstItem } from '@/domain/vehicleHealth';
 import { createFormatter } from '@/i18n/formatter';
 import { createI18n } from '@/i18n/i18n';
@@ -91,7 +91,7 @@ export function startReminderService(
     );
     if (signal.aborted) return;
 
-    const summaries = result.summaries.filter(isOwned);
+    const summaries = result.summaries.filter(({ vehicle }) => isOwned(vehicle));
     status.setState({ hasKnownItem: summaries.some(({ health }) => findWorstItem(health)) });
     await waitForAll(
       dispatchPlan(canNotify ? createDeliveryPlan(result, localization) : EMPTY_DELIVERY_PLAN),

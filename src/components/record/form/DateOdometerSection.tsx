@@ -53,7 +53,7 @@ export const DateOdometerSection = memo(function DateOdometerSection({
     if (!isAutomatic || currentOdometerDate === null) return undefined;
     const count = countDaysBetween(currentOdometerDate, currentDate);
     return count > 0
-      ? t('record.form.odometerAge', { count, value: formatter.formatInteger(count) })
+      ? t('record.form.odometerAge', formatter.getCountValues(count))
       : t('record.form.odometerToday');
   }
 

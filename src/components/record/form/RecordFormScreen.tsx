@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { OdometerWarningSheet } from '@/components/form/OdometerWarningSheet';
+import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
 import { AddPhotosField } from '@/components/photos/AddPhotosField';
 import { FormPhotos } from '@/components/photos/FormPhotos';
 import { Button, closeScreen, FormScreen, Notice } from '@/components/ui';
@@ -40,7 +41,7 @@ export function RecordFormScreen({
 
   const footer = (
     <>
-      {submission.hasFailed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {submission.hasSaveFailed && <SaveFailureNotice />}
       <TotalFooter form={form}>
         {hasContent ? (
           <Button

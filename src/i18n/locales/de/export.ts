@@ -4,7 +4,6 @@ export const exportText: Translation<'export'> = {
   title: 'Export',
   settings: { title: 'Exportieren', subtitle: 'Tabelle, komplettes Archiv oder Servicebericht' },
   vehicle: 'Fahrzeug',
-  allVehicles: 'Alle Fahrzeuge',
   records: 'Einträge',
   noRecords: 'Keine Einträge in diesem Zeitraum',
   counts: {

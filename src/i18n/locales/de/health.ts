@@ -87,7 +87,6 @@ export const health: Translation<'health'> = {
   },
   due: {
     title: 'Fällig',
-    subtitle: 'Alle Fahrzeuge',
     emptyMessage: 'Hier erscheint, was an deinen Fahrzeugen bald fällig oder überfällig ist.',
   },
   guide: {

@@ -18,8 +18,6 @@ export const settings: Translation<'settings'> = {
   unit: {
     title: 'Längeneinheit',
     hint: 'Für neue Fahrzeuge und für Zahlen über mehrere Fahrzeuge. Jedes Fahrzeug behält seine eigene Einheit.',
-    mi: 'Meilen',
-    km: 'Kilometer',
   },
   theme: { title: 'Darstellung', light: 'Hell', dark: 'Dunkel' },
   language: { title: 'Sprache', en: 'English', de: 'Deutsch' },

@@ -6,6 +6,7 @@ export const vehicle: Translation<'vehicle'> = {
   totalSpend: 'Ausgaben',
   soldOn: 'Verkauft am {{date}}',
   powertrain: { petrol: 'Benzin', diesel: 'Diesel', hybrid: 'Hybrid', electric: 'Elektro' },
+  all: 'Alle Fahrzeuge',
   unit: { mi: 'Meilen', km: 'Kilometer' },
   overview: {
     title: 'Fahrzeug',

@@ -2,7 +2,6 @@ export const exportText = {
   title: 'Export',
   settings: { title: 'Export', subtitle: 'Spreadsheet, full archive or service report' },
   vehicle: 'Vehicle',
-  allVehicles: 'All vehicles',
   records: 'Records',
   noRecords: 'No records in this period',
   counts: {

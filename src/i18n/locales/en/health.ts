@@ -80,7 +80,6 @@ export const health = {
   },
   due: {
     title: 'Due',
-    subtitle: 'All vehicles',
     emptyMessage: 'Items that are due soon or overdue on any of your vehicles will be listed here.',
   },
   guide: {

@@ -16,8 +16,6 @@ export const settings = {
   unit: {
     title: 'Distance unit',
     hint: 'For new vehicles and for figures across vehicles. Each vehicle keeps its own unit.',
-    mi: 'Miles',
-    km: 'Kilometers',
   },
   theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
   language: { title: 'Language', en: 'English', de: 'Deutsch' },

@@ -4,6 +4,7 @@ export const vehicle = {
   totalSpend: 'Total spend',
   soldOn: 'Sold on {{date}}',
   powertrain: { petrol: 'Petrol', diesel: 'Diesel', hybrid: 'Hybrid', electric: 'Electric' },
+  all: 'All vehicles',
   unit: { mi: 'Miles', km: 'Kilometers' },
   overview: {
     title: 'Vehicle',

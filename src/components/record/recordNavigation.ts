@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openRecordForm(vehicleId: string | undefined): void {
+  router.push({ pathname: '/records/new', params: { vehicleId } });
+}
