@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { PreviewApp } from '../dev/preview/previewApp';
 import { fillField, pressButton, pressSheetButton } from './support/controls';
 import { expect, test } from './support/flowTest';
+import { requestCode, submitPassword } from './support/signInForm';
 
 const PASSWORD = 'torque wrench 42';
 
@@ -11,16 +12,8 @@ async function expectEmptyGarage(page: Page): Promise<void> {
 }
 
 async function signInByCode({ page, server }: PreviewApp, email: string): Promise<void> {
-  await fillField(page, 'E-mail', email);
-  await pressButton(page, 'E-mail me a code');
+  await requestCode(page, email);
   await fillField(page, 'Code', await server.receiveCode(email));
-}
-
-async function signInByPassword(page: Page, email: string): Promise<void> {
-  await pressButton(page, 'Use a password');
-  await fillField(page, 'E-mail', email);
-  await fillField(page, 'Password', PASSWORD);
-  await pressButton(page, 'Sign in');
 }
 
 test('a new user signs in by code, sets a password and signs in with it', async ({ app, page }) => {
@@ -38,7 +31,7 @@ test('a new user signs in by code, sets a password and signs in with it', async 
 
   await pressButton(page, 'Sign out');
   await pressSheetButton(page, 'Sign out');
-  await signInByPassword(page, 'First-Code@example.com');
+  await submitPassword(page, 'First-Code@example.com', PASSWORD);
   await expectEmptyGarage(page);
 });
 
@@ -52,7 +45,7 @@ test('a forgotten password is replaced with one code', async ({ page, app, secon
   await pressButton(page, 'Save and sign in');
   await expectEmptyGarage(page);
 
-  await signInByPassword(secondApp.page, email);
+  await submitPassword(secondApp.page, email, PASSWORD);
   await expectEmptyGarage(secondApp.page);
 });
 

@@ -3,8 +3,9 @@ import { range } from 'es-toolkit';
 
 import { createDataset } from '../dev/datasets/datasets';
 import { toCalendarDate } from '../src/domain/calendarDate';
-import { fillField, pressButton } from './support/controls';
+import { fillField, fillTotal, findVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/flowTest';
+import { requestCode } from './support/signInForm';
 
 /** Fewer rows than FlashList renders beyond the center of the viewport. */
 const STEP_ROW_COUNT = 6;
@@ -16,13 +17,8 @@ const SERVICES = [
   { date: '12/21/2009', odometer: '40746', total: '20,00', vendor: 'Town A' },
 ];
 
-async function fillTotal(page: Page, text: string): Promise<void> {
-  await pressButton(page, /^Edit total/);
-  await fillField(page, 'Total', text);
-}
-
 async function expectVisibleText(page: Page, text: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(findVisibleText(page, text)).toBeVisible();
 }
 
 test('a new user logs four services, and the total survives a reload without the API', async ({
@@ -31,8 +27,7 @@ test('a new user logs four services, and the total survives a reload without the
   server,
 }) => {
   const email = 'four-services@example.com';
-  await fillField(page, 'E-mail', email);
-  await pressButton(page, 'E-mail me a code');
+  await requestCode(page, email);
   await fillField(page, 'Code', await server.receiveCode(email));
 
   await pressButton(page, 'Add your first vehicle');

@@ -1,15 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { SAMPLE_VEHICLE_IDS } from '../dev/datasets/sampleGarage';
 import type { PreviewApp } from '../dev/preview/previewApp';
-import { fillField, pressButton } from './support/controls';
+import { fillField, findVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/flowTest';
 
 const CIVIC_PATH = `/vehicles/${SAMPLE_VEHICLE_IDS.civic}`;
-
-function findVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
 
 async function renameCivic(app: PreviewApp, name: string): Promise<void> {
   await app.navigate(`${CIVIC_PATH}/edit`);

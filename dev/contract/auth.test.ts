@@ -10,12 +10,12 @@ function getIncorrectCode(code: string): string {
 }
 
 describeContract('/auth', (api) => {
-  const post = (route: string, body: object) => api.createClient().post(`/auth/${route}`, body);
+  const postAuth = (route: string, body: object) => api.createClient().post(`/auth/${route}`, body);
 
   test('the first verified code creates an account without a password', async () => {
     const email = createUniqueEmail();
 
-    const response = await post('code/verify', { email, code: await api.requestCode(email) });
+    const response = await postAuth('code/verify', { email, code: await api.requestCode(email) });
 
     expect(response.data).toEqual({
       accessToken: expect.any(String),
@@ -39,7 +39,7 @@ describeContract('/auth', (api) => {
   });
 
   test('an invalid address is reported on its field', async () => {
-    expect(await post('code/request', { email: 'driver' })).toMatchObject({
+    expect(await postAuth('code/request', { email: 'driver' })).toMatchObject({
       status: 400,
       data: { code: 'validation_failed', fields: { email: [expect.any(String)] } },
     });
@@ -48,9 +48,9 @@ describeContract('/auth', (api) => {
   test('a code is single use', async () => {
     const email = createUniqueEmail();
     const code = await api.requestCode(email);
-    await post('code/verify', { email, code });
+    await postAuth('code/verify', { email, code });
 
-    expect(await post('code/verify', { email, code })).toMatchObject(
+    expect(await postAuth('code/verify', { email, code })).toMatchObject(
       createErrorMatcher(400, 'code_expired'),
     );
   });
@@ -59,22 +59,22 @@ describeContract('/auth', (api) => {
     const email = createUniqueEmail();
     const code = await api.requestCode(email);
     for (let attempt = 0; attempt < 5; attempt++) {
-      expect(await post('code/verify', { email, code: getIncorrectCode(code) })).toMatchObject(
+      expect(await postAuth('code/verify', { email, code: getIncorrectCode(code) })).toMatchObject(
         createErrorMatcher(400, 'invalid_code'),
       );
     }
 
-    expect(await post('code/verify', { email, code })).toMatchObject(
+    expect(await postAuth('code/verify', { email, code })).toMatchObject(
       createErrorMatcher(400, 'code_attempts_exceeded'),
     );
   });
 
   test('the sixth code request in an hour is refused', async () => {
     const email = createUniqueEmail();
-    const responses = await Promise.all(range(5).map(() => post('code/request', { email })));
+    const responses = await Promise.all(range(5).map(() => postAuth('code/request', { email })));
 
     expect(responses.map((response) => response.status)).toEqual([204, 204, 204, 204, 204]);
-    expect(await post('code/request', { email })).toMatchObject(
+    expect(await postAuth('code/request', { email })).toMatchObject(
       createErrorMatcher(429, 'too_many_code_requests'),
     );
   });
@@ -82,7 +82,7 @@ describeContract('/auth', (api) => {
   test('a test login signs in with its password', async () => {
     const { email, password } = testLogins.free;
 
-    expect(await post('password', { email, password })).toMatchObject({
+    expect(await postAuth('password', { email, password })).toMatchObject({
       status: 200,
       data: { user: { email, hasPassword: true } },
     });
@@ -92,16 +92,16 @@ describeContract('/auth', (api) => {
     ['a known', testLogins.free.email],
     ['an unknown', 'unknown@example.com'],
   ])('an incorrect password for %s address is invalid_credentials', async (_kind, email) => {
-    expect(await post('password', { email, password: 'incorrect' })).toMatchObject(
+    expect(await postAuth('password', { email, password: 'incorrect' })).toMatchObject(
       createErrorMatcher(400, 'invalid_credentials'),
     );
   });
 
   test('the eleventh password attempt in an hour is refused', async () => {
     const body = { email: createUniqueEmail(), password: 'incorrect' };
-    for (let attempt = 0; attempt < 10; attempt++) await post('password', body);
+    for (let attempt = 0; attempt < 10; attempt++) await postAuth('password', body);
 
-    expect(await post('password', body)).toMatchObject(
+    expect(await postAuth('password', body)).toMatchObject(
       createErrorMatcher(429, 'too_many_password_failures'),
     );
   });
@@ -109,7 +109,7 @@ describeContract('/auth', (api) => {
   test('a refresh returns a working access token', async () => {
     const { refreshToken } = await api.signIn();
 
-    const { data: tokens } = await post('refresh', { refreshToken });
+    const { data: tokens } = await postAuth('refresh', { refreshToken });
 
     expect((await api.createClient(tokens.accessToken).get('/account')).status).toBe(200);
   });
@@ -117,8 +117,8 @@ describeContract('/auth', (api) => {
   test('a repeated refresh returns the same successor', async () => {
     const { refreshToken } = await api.signIn();
 
-    const { data: firstTokens } = await post('refresh', { refreshToken });
-    const { data: secondTokens } = await post('refresh', { refreshToken });
+    const { data: firstTokens } = await postAuth('refresh', { refreshToken });
+    const { data: secondTokens } = await postAuth('refresh', { refreshToken });
 
     expect(firstTokens.refreshToken).not.toBe(refreshToken);
     expect(secondTokens.refreshToken).toBe(firstTokens.refreshToken);
@@ -126,10 +126,10 @@ describeContract('/auth', (api) => {
 
   test('a refresh token whose successor was used revokes the session', async () => {
     const { refreshToken, client } = await api.signIn();
-    const { data: successor } = await post('refresh', { refreshToken });
-    await post('refresh', { refreshToken: successor.refreshToken });
+    const { data: successor } = await postAuth('refresh', { refreshToken });
+    await postAuth('refresh', { refreshToken: successor.refreshToken });
 
-    expect(await post('refresh', { refreshToken })).toMatchObject(
+    expect(await postAuth('refresh', { refreshToken })).toMatchObject(
       createErrorMatcher(401, 'session_ended'),
     );
     expect(await client.get('/account')).toMatchObject(createErrorMatcher(401, 'session_ended'));
@@ -138,7 +138,7 @@ describeContract('/auth', (api) => {
   test('an access token is not a refresh token', async () => {
     const { accessToken } = await api.signIn();
 
-    expect(await post('refresh', { refreshToken: accessToken })).toMatchObject(
+    expect(await postAuth('refresh', { refreshToken: accessToken })).toMatchObject(
       createErrorMatcher(401, 'invalid_token'),
     );
   });
@@ -146,8 +146,8 @@ describeContract('/auth', (api) => {
   test('signing out ends the session and can be repeated', async () => {
     const { refreshToken, client } = await api.signIn();
 
-    expect((await post('sign-out', { refreshToken })).status).toBe(204);
-    expect((await post('sign-out', { refreshToken })).status).toBe(204);
+    expect((await postAuth('sign-out', { refreshToken })).status).toBe(204);
+    expect((await postAuth('sign-out', { refreshToken })).status).toBe(204);
     expect(await client.get('/account')).toMatchObject(createErrorMatcher(401, 'session_ended'));
   });
 });

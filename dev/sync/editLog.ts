@@ -1,11 +1,11 @@
 import type { TypedRow } from '@/db/sync/rowTypes';
 
-const BOOKKEEPING_FIELDS = ['revision', 'createdAt', 'updatedAt', 'remoteKey'];
+const METADATA_FIELDS = ['revision', 'createdAt', 'updatedAt', 'remoteKey'];
 
 /** Identifies a version by what a user sees of it, which no revision or sequence number affects. */
 function getVersionKey({ type, row }: TypedRow): string {
   if (row.deletedAt !== null) return `${type} ${row.id} deleted`;
-  const fields = Object.entries(row).filter(([name]) => !BOOKKEEPING_FIELDS.includes(name));
+  const fields = Object.entries(row).filter(([name]) => !METADATA_FIELDS.includes(name));
   return `${type} ${row.id} ${JSON.stringify(fields.sort())}`;
 }
 
@@ -23,10 +23,10 @@ export class EditLog {
     this.replacedKeys.add(getVersionKey(version));
   }
 
-  listLostEdits(survivingVersions: TypedRow[]): string[] {
-    const survivingKeys = new Set(survivingVersions.map(getVersionKey));
+  listLostEdits(remainingVersions: TypedRow[]): string[] {
+    const remainingKeys = new Set(remainingVersions.map(getVersionKey));
     return [...this.savedKeys].filter(
-      (key) => !survivingKeys.has(key) && !this.replacedKeys.has(key),
+      (key) => !remainingKeys.has(key) && !this.replacedKeys.has(key),
     );
   }
 }

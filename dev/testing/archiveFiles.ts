@@ -4,8 +4,8 @@ import { type ArchiveExportOptions, exportArchive } from '@/services/export/arch
 import { importArchive } from '@/services/export/archive/importArchive';
 import { openArchive } from '@/services/export/archive/openArchive';
 import { type ArchivePlan, planArchiveImport } from '@/services/export/archive/planArchiveImport';
-import type { TaskOptions } from '@/services/export/exportTask';
 import type { PhotoStore } from '@/services/photos/photoStore';
+import type { TaskOptions } from '@/services/tasks/progress';
 
 import { buildPickedFile } from '../fakes/fakeFilePicker';
 import { concatenateBytes } from '../fakes/fakeFileSharing';

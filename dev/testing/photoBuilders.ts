@@ -11,9 +11,13 @@ import { TEST_EMAIL } from './testRuntime';
 import type { TestServices } from './testServices';
 
 /** Adds a photo as the record form does, and returns its id. */
-export async function seedPhoto(account: Account, recordId: string): Promise<string> {
+export async function seedPhoto(
+  account: Account,
+  recordId: string,
+  jpeg = buildJpegBytes(),
+): Promise<string> {
   const photoId = randomUUID();
-  await account.photos.stageFile(photoId, buildJpegBytes());
+  await account.photos.stageFile(photoId, jpeg);
   await account.database.write((transaction) =>
     savePhotoChanges(transaction, recordId, { addedPhotoIds: [photoId], removedPhotoIds: [] }),
   );
@@ -24,7 +28,7 @@ export async function seedPhoto(account: Account, recordId: string): Promise<str
 export async function seedRemotePhoto(
   account: Account,
   recordId: string,
-  { isUploaded = true, id = randomUUID() as string } = {},
+  { isUploaded = true, id = randomUUID() }: { isUploaded?: boolean; id?: string } = {},
 ): Promise<string> {
   if (isUploaded) getServerPhotos(account).set(id, new Blob([new Uint8Array(buildJpegBytes(7))]));
   const row = { id, recordId, position: 0, remoteKey: isUploaded ? id : null };

@@ -41,11 +41,11 @@ export function startCommand(
     env: { ...process.env, ...command.environment },
     stdio,
   });
-  const terminate = () => child.kill();
-  process.once('exit', terminate);
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
 
   const completion = once(child, 'exit').then(([exitCode, signal]) => {
-    process.off('exit', terminate);
+    process.off('exit', killChild);
     if (exitCode !== 0 && !child.killed) {
       const commandLine = [path.basename(command.file), ...command.arguments].join(' ');
       throw new CommandExitError(`"${commandLine}" exited with ${exitCode ?? signal}.`);
@@ -54,7 +54,7 @@ export function startCommand(
   return {
     completion,
     async [Symbol.asyncDispose]() {
-      terminate();
+      killChild();
       await Promise.allSettled([completion]);
     },
   };

@@ -1,5 +1,5 @@
 import { SAMPLE_VEHICLE_IDS } from '../../dev/datasets/sampleGarage';
-import { fillField, pressButton, pressSheetButton } from '../support/controls';
+import { fillField, fillTotal, pressButton, pressSheetButton } from '../support/controls';
 import { pickReceipts } from '../support/receipts';
 import { defineScene, type SceneContext } from '../support/scene';
 
@@ -22,8 +22,7 @@ async function openSavedRecord({ page }: SceneContext, state: string): Promise<v
   await fillField(page, 'Vendor', 'Main Street Auto');
   await fillField(page, 'Notes', 'Winter service');
   await pickReceipts(page);
-  await pressButton(page, /^Edit total/);
-  await fillField(page, 'Total', '74.64');
+  await fillTotal(page, '74.64');
   await pressButton(page, 'Save record');
   await pressButton(page, /^Winter service/);
   await page.getByRole('button', { name: `Photo 3 of 3, ${state}` }).waitFor();

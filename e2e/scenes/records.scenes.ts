@@ -1,7 +1,7 @@
 import type { Dataset } from '../../dev/datasets/dataset';
 import { createSampleGarage, SAMPLE_VEHICLE_IDS } from '../../dev/datasets/sampleGarage';
 import type { ServiceRecord } from '../../src/domain/model';
-import { fillField, pressButton } from '../support/controls';
+import { fillField, fillTotal, pressButton } from '../support/controls';
 import { defineScene } from '../support/scene';
 
 const { civic: vehicleId } = SAMPLE_VEHICLE_IDS;
@@ -108,8 +108,7 @@ defineScene('record-form-errors', {
     await fillField(page, 'Part', 'Oil');
     await fillField(page, 'Quantity', '4,5');
     await fillField(page, 'Labor', '-5');
-    await pressButton(page, /^Edit total/);
-    await fillField(page, 'Total', '12.345');
+    await fillTotal(page, '12.345');
     await pressButton(page, 'Save record');
   },
 });

@@ -1,22 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import testLogins from '../../dev/testLogins.json';
 import { defineScene } from '../support/scene';
 import { fillField, pressButton } from '../support/controls';
+import { requestCode, submitPassword } from '../support/signInForm';
 
 const { email, password } = testLogins.free;
-
-async function requestCode(page: Page): Promise<void> {
-  await fillField(page, 'E-mail', email);
-  await pressButton(page, 'E-mail me a code');
-}
-
-async function submitPassword(page: Page, value: string): Promise<void> {
-  await pressButton(page, 'Use a password');
-  await fillField(page, 'E-mail', email);
-  await fillField(page, 'Password', value);
-  await pressButton(page, 'Sign in');
-}
 
 defineScene('sign-in', { isSignedOut: true });
 
@@ -24,7 +11,7 @@ defineScene('sign-in-offline', {
   isSignedOut: true,
   devState: { isOnline: false },
   async prepare({ page }) {
-    await requestCode(page);
+    await requestCode(page, email);
     await page.getByRole('alert').waitFor();
   },
 });
@@ -32,7 +19,7 @@ defineScene('sign-in-offline', {
 defineScene('sign-in-wrong-password', {
   isSignedOut: true,
   async prepare({ page }) {
-    await submitPassword(page, 'not the password');
+    await submitPassword(page, email, 'not the password');
     await page.getByRole('alert').waitFor();
   },
 });
@@ -40,7 +27,7 @@ defineScene('sign-in-wrong-password', {
 defineScene('sign-in-code', {
   isSignedOut: true,
   async prepare({ page }) {
-    await requestCode(page);
+    await requestCode(page, email);
     await fillField(page, 'Code', '4821');
   },
 });
@@ -69,7 +56,7 @@ defineScene('sign-in-previous-data', {
     await page.evaluate(() => devControls.runtime.session.signOut());
     accounts.deleteAccount(accounts.getOrCreateAccount(email));
     accounts.getOrCreateAccount(email).password = password;
-    await submitPassword(page, password);
+    await submitPassword(page, email, password);
     await page.getByText('Keep the log on this phone?').waitFor();
   },
 });

@@ -56,7 +56,10 @@ export function getMonthlyDistance({ dailyDistance }: VehicleUsage): number {
   return Math.round((dailyDistance * DAYS_PER_YEAR) / 12);
 }
 
-function estimateDistanceDueDate({ distance }: ItemHealth, usage: VehicleUsage | null) {
+function estimateDistanceDueDate(
+  { distance }: ItemHealth,
+  usage: VehicleUsage | null,
+): CalendarDate | null {
   if (distance === null || usage === null || usage.dailyDistance === 0) return null;
   const dayCount = Math.ceil(distance.remaining / usage.dailyDistance);
   return dayCount > MAX_INTERVAL_DAYS ? null : addDays(usage.odometerDate, dayCount);

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { TaskOptions } from '@/services/export/exportTask';
+import type { TaskOptions } from '@/services/tasks/progress';
 
 export interface Task {
   /** Does nothing while a run is in progress. */

@@ -54,38 +54,42 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
     return t(`health.${form}.${unit}`, formatter.getCountValues(count));
   }
 
-  function formatAmount(
+  function formatRemainder(
     kind: IntervalKind,
     value: number,
     unit: DistanceUnit,
     form?: DurationForm,
-  ) {
+  ): string {
     return kind === 'distance'
       ? formatter.formatDistance(Math.abs(value), unit)
       : formatDuration(getApproximateDuration(Math.abs(value)), form);
   }
 
-  function describeIntervalRemaining(kind: IntervalKind, remaining: number, unit: DistanceUnit) {
+  function describeIntervalRemaining(
+    kind: IntervalKind,
+    remaining: number,
+    unit: DistanceUnit,
+  ): string {
     if (remaining === 0) return t(`health.dueNow.${kind}`);
-    const amount = formatAmount(kind, remaining, unit);
+    const amount = formatRemainder(kind, remaining, unit);
     return t(remaining < 0 ? 'health.remaining.over' : 'health.remaining.left', { amount });
   }
 
-  function describeNamedStatus(item: ItemHealth, unit: DistanceUnit) {
+  function describeNamedStatus(item: ItemHealth, unit: DistanceUnit): string {
     const name = getItemName(item, t);
     const limit = getLimitingProgress(item);
     if (limit === null) return t('health.named.unknown', { name });
     const { kind, remaining } = limit;
     if (remaining === 0) return t(`health.named.dueNow.${kind}`, { name });
     return remaining < 0
-      ? t('health.named.overdue', { name, amount: formatAmount(kind, remaining, unit) })
+      ? t('health.named.overdue', { name, amount: formatRemainder(kind, remaining, unit) })
       : t('health.named.dueIn', {
           name,
-          amount: formatAmount(kind, remaining, unit, 'dativeDuration'),
+          amount: formatRemainder(kind, remaining, unit, 'dativeDuration'),
         });
   }
 
-  function describeKnownCount({ knownCount, applicableCount }: HealthScore) {
+  function describeKnownCount({ knownCount, applicableCount }: HealthScore): string | null {
     return knownCount === 0 || knownCount === applicableCount
       ? null
       : t('health.score.knownCount', { knownCount, applicableCount });
@@ -104,7 +108,7 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
       if (limit === null) return statusLabel;
       const { kind, remaining } = limit;
       if (remaining < 0) {
-        return t('health.overdueBy', { amount: formatAmount(kind, remaining, unit) });
+        return t('health.overdueBy', { amount: formatRemainder(kind, remaining, unit) });
       }
       const remainingText = describeIntervalRemaining(kind, remaining, unit);
       return remaining === 0 ? remainingText : `${statusLabel} · ${remainingText}`;

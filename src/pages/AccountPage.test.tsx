@@ -1,7 +1,13 @@
 import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, waitUntilSettled } from '../../dev/testing/recordForm';
+import { enterLastCode } from '../../dev/testing/codeField';
+import {
+  fillField,
+  pressControl,
+  pressSheetButton,
+  waitUntilSettled,
+} from '../../dev/testing/controls';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 import { TEST_EMAIL } from '../../dev/testing/testRuntime';
 import type { StandInAccount } from '../../dev/standIn/accountStore';
@@ -18,16 +24,6 @@ async function openAccount(password: string | null = null): Promise<TestApp> {
 
 function getServerAccount(app: TestApp): StandInAccount {
   return app.services.server.accounts.getOrCreateAccount(TEST_EMAIL);
-}
-
-function enterLastCode(app: TestApp): Promise<void> {
-  return fillField('Code', app.services.server.getLastCode(TEST_EMAIL));
-}
-
-/** The screen beneath the sheet has a button with the same label. */
-async function pressSheetButton(name: string): Promise<void> {
-  fireEvent.press(within(screen.getByTestId('bottom-sheet')).getByRole('button', { name }));
-  await waitUntilSettled();
 }
 
 describe('name and contact details', () => {

@@ -19,7 +19,7 @@ export function AnalyticsPage(): ReactElement {
   );
 }
 
-function AnalyticsScreen() {
+function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation();
   const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
   const query = useAnalytics(vehicleId);

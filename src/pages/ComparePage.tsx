@@ -21,7 +21,7 @@ export function ComparePage(): ReactElement {
   );
 }
 
-function CompareScreen() {
+function CompareScreen(): ReactElement {
   const { t } = useTranslation();
   const [unit] = useSetting('distanceUnit');
   const [period, setPeriod] = useState(ALL_TIME);

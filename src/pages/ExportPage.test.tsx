@@ -13,14 +13,11 @@ import {
   buildArchive,
 } from '../../dev/testing/archiveFixtures';
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { pressWhenEnabled } from '../../dev/testing/controls';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 import { GERMAN_REGION } from '../../dev/testing/testServices';
 
 const REPORT_PATH = `/vehicles/${ARCHIVE_VEHICLE.id}/report`;
-
-async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 /** One vehicle with one record of €102.50 and its photo. */
 async function startAppWithLog(overrides = {}): Promise<TestApp> {
@@ -39,7 +36,7 @@ describe('Export', () => {
   it('opens from Settings, and offers to add a vehicle to an empty log', async () => {
     await (await startTestApp()).render('/settings');
 
-    await press(/^Export/);
+    await pressWhenEnabled(/^Export/);
 
     expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add a vehicle' })).toBeOnTheScreen();
@@ -50,7 +47,7 @@ describe('Export', () => {
     await app.render('/export');
     expect(await screen.findByText('1 vehicle · 1 record · 1 photo')).toBeOnTheScreen();
 
-    await press('Export archive');
+    await pressWhenEnabled('Export archive');
 
     const { name, content } = await waitForSharedFile(app);
     expect(name).toBe('Odoledger-Family-Estate-2027-01-11.zip');
@@ -64,11 +61,11 @@ describe('Export', () => {
     await seedRecord(app.database, id, { date: '2020-01-01', notes: 'Old work' });
     await app.render('/export');
 
-    await press(/^Vehicle/);
-    await press(/^Daily Civic/, 'radio');
-    await press('All time');
-    await press('12 months', 'radio');
-    await press('Export CSV');
+    await pressWhenEnabled(/^Vehicle/);
+    await pressWhenEnabled(/^Daily Civic/, 'radio');
+    await pressWhenEnabled('All time');
+    await pressWhenEnabled('12 months', 'radio');
+    await pressWhenEnabled('Export CSV');
 
     const text = (await waitForSharedFile(app)).getText();
     expect(text).toContain('Recent work');
@@ -79,7 +76,7 @@ describe('Export', () => {
     const app = await startAppWithLog({ region: GERMAN_REGION });
     await app.render('/export');
 
-    await press('CSV exportieren');
+    await pressWhenEnabled('CSV exportieren');
 
     expect((await waitForSharedFile(app)).getText()).toContain(';102,50;EUR;');
   });
@@ -91,11 +88,11 @@ describe('Export', () => {
     app.services.network.setOnline(false);
     await app.render('/export');
 
-    await press('Export archive');
+    await pressWhenEnabled('Export archive');
 
     expect(await screen.findByText('1 photo could not be loaded')).toBeOnTheScreen();
     expect(app.services.fileSharing.sharedFiles).toEqual([]);
-    await press('Share without it');
+    await pressWhenEnabled('Share without it');
     const { content } = await waitForSharedFile(app);
     expect(Object.keys(unzipSync(content))).not.toContain(ARCHIVE_PHOTO_NAME);
   });
@@ -106,10 +103,10 @@ describe('Export', () => {
     app.account.photos.readBytes = () =>
       new Promise((resolve) => (finishRead = () => resolve(new Uint8Array(1))));
     await app.render('/export');
-    await press('Export archive');
+    await pressWhenEnabled('Export archive');
     expect(await screen.findByText('Preparing your file · 1%')).toBeOnTheScreen();
 
-    await press('Cancel');
+    await pressWhenEnabled('Cancel');
     finishRead();
 
     expect(await screen.findByRole('button', { name: 'Export archive' })).toBeOnTheScreen();
@@ -122,10 +119,10 @@ describe('Export', () => {
     app.services.fileSharing.isStorageFull = true;
     await app.render('/export');
 
-    await press('Export CSV');
+    await pressWhenEnabled('Export CSV');
     expect(await screen.findByText(/The file could not be created/)).toBeOnTheScreen();
     app.services.fileSharing.isStorageFull = false;
-    await press('Export CSV');
+    await pressWhenEnabled('Export CSV');
 
     await waitForSharedFile(app);
     expect(screen.queryByText(/The file could not be created/)).toBeNull();
@@ -137,9 +134,9 @@ describe('the service report', () => {
     const app = await startAppWithLog();
     await app.render(`/vehicles/${ARCHIVE_VEHICLE.id}`);
 
-    await press('More actions');
-    await press('Service report');
-    await press('Share PDF');
+    await pressWhenEnabled('More actions');
+    await pressWhenEnabled('Service report');
+    await pressWhenEnabled('Share PDF');
 
     const file = await waitForSharedFile(app);
     expect(file.name).toMatch(/^Service-report-Family-Estate-2027-01-11\./);
@@ -151,7 +148,7 @@ describe('the service report', () => {
     await seedVehicle(app.database);
     await app.render('/export');
 
-    await press(/^Service report/);
+    await pressWhenEnabled(/^Service report/);
     await userEvent.press(await screen.findByText('Family Estate'));
 
     expect(await screen.findByText('€102.50')).toBeOnTheScreen();
@@ -161,8 +158,8 @@ describe('the service report', () => {
     const app = await startAppWithLog();
     await app.render(REPORT_PATH);
 
-    await press(/^Costs/, 'switch');
-    await press('Share PDF');
+    await pressWhenEnabled(/^Costs/, 'switch');
+    await pressWhenEnabled('Share PDF');
 
     expect((await waitForSharedFile(app)).getText()).not.toMatch(/€|<img /);
   });
@@ -170,8 +167,8 @@ describe('the service report', () => {
   it('warns that receipts show prices when they are turned on without costs', async () => {
     await (await startAppWithLog()).render(REPORT_PATH);
 
-    await press(/^Costs/, 'switch');
-    await press(/^Receipts/, 'switch');
+    await pressWhenEnabled(/^Costs/, 'switch');
+    await pressWhenEnabled(/^Receipts/, 'switch');
 
     expect(await screen.findByText(/Receipts and notes can still show prices/)).toBeOnTheScreen();
   });
@@ -187,7 +184,7 @@ describe('importing an archive', () => {
   async function pickArchive(app: TestApp, bytes = buildArchive()): Promise<void> {
     await app.render('/import');
     app.services.filePicker.nextFile = buildPickedFile(bytes, 'archive.zip');
-    await press('Choose a file');
+    await pressWhenEnabled('Choose a file');
   }
 
   it('previews, imports and undoes', async () => {
@@ -198,10 +195,10 @@ describe('importing an archive', () => {
     expect(screen.getByText('Your currency changes to the archive’s, EUR.')).toBeOnTheScreen();
     expect(await app.database.read(listVehicleSummaries)).toEqual([]);
 
-    await press('Import archive');
+    await pressWhenEnabled('Import archive');
     expect(await screen.findByText('1 record and 1 odometer reading added.')).toBeOnTheScreen();
 
-    await press('Undo import');
+    await pressWhenEnabled('Undo import');
     await userEvent.press((await screen.findAllByRole('button', { name: 'Undo import' })).at(-1)!);
     expect(await screen.findByText('Import undone')).toBeOnTheScreen();
     expect(await app.database.read(listVehicleSummaries)).toEqual([]);
@@ -225,7 +222,7 @@ describe('importing an archive', () => {
   it('reports a damaged photo that is found during the import', async () => {
     await pickArchive(await startTestApp(), buildArchive({ [ARCHIVE_PHOTO_NAME]: 'text' }));
 
-    await press('Import archive');
+    await pressWhenEnabled('Import archive');
 
     expect(await screen.findByText(/The archive is damaged/)).toBeOnTheScreen();
   });

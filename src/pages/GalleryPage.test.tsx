@@ -4,8 +4,8 @@ import type { PanGesture, PinchGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { pressControl, waitUntilSettled } from '../../dev/testing/controls';
 import { seedRemotePhoto } from '../../dev/testing/photoBuilders';
-import { pressControl, waitUntilSettled } from '../../dev/testing/recordForm';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 let app: TestApp;

@@ -5,6 +5,7 @@ import { serviceRecords } from '@/db/schema';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { pressWhenEnabled } from '../../dev/testing/controls';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 async function startWithVehicle(overrides: Partial<Vehicle>, currentOdometer: number) {
@@ -18,12 +19,8 @@ function readRecords(app: TestApp) {
   return app.database.read(async (executor) => executor.select().from(serviceRecords));
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function selectMonthOfLastYear(month: string) {
-  await pressButton('Previous year');
+  await pressWhenEnabled('Previous year');
   await userEvent.press(screen.getByRole('radio', { name: `${month} 2026` }));
 }
 
@@ -31,10 +28,10 @@ it('saves a month and an accepted odometer estimate as a record without a cost',
   const { app, path } = await startWithVehicle({ purchaseDate: '2026-10-03' }, 55_000);
   await app.render(path);
 
-  await pressButton('Last done…: Oil');
+  await pressWhenEnabled('Last done…: Oil');
   await selectMonthOfLastYear('December');
-  await pressButton('Use estimate: 52,950 km');
-  await pressButton('Save');
+  await pressWhenEnabled('Use estimate: 52,950 km');
+  await pressWhenEnabled('Save');
 
   expect(await screen.findByText('1 of 8 known')).toBeOnTheScreen();
   expect(await readRecords(app)).toMatchObject([
@@ -46,9 +43,9 @@ it('needs only a month for an item without a distance interval', async () => {
   const { app, path } = await startWithVehicle({}, 55_000);
   await app.render(path);
 
-  await pressButton('Last done…: Battery');
+  await pressWhenEnabled('Last done…: Battery');
   await selectMonthOfLastYear('March');
-  await pressButton('Save');
+  await pressWhenEnabled('Save');
 
   expect(await screen.findByText('3 years left')).toBeOnTheScreen();
   expect(await readRecords(app)).toMatchObject([{ date: '2026-03-01', odometerMeters: null }]);
@@ -58,8 +55,8 @@ it('assumes no month', async () => {
   const { app, path } = await startWithVehicle({}, 55_000);
   await app.render(path);
 
-  await pressButton('Last done…: Oil');
-  await pressButton('Save');
+  await pressWhenEnabled('Last done…: Oil');
+  await pressWhenEnabled('Save');
 
   expect(await screen.findByText('Pick a month')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'February 2027' })).toBeDisabled();
@@ -70,10 +67,10 @@ it('warns about an odometer above a later reading', async () => {
   const { app, path } = await startWithVehicle({}, 55_000);
   await app.render(path);
 
-  await pressButton('Last done…: Oil');
+  await pressWhenEnabled('Last done…: Oil');
   await selectMonthOfLastYear('March');
   fireEvent.changeText(screen.getByLabelText('Odometer at that time'), '87,000');
-  await pressButton('Save');
+  await pressWhenEnabled('Save');
 
   expect(await screen.findByText('Higher than a later reading')).toBeOnTheScreen();
   expect(await readRecords(app)).toEqual([]);
@@ -83,8 +80,8 @@ it('counts an original item from the model year and odometer 0', async () => {
   const { app, path } = await startWithVehicle({ year: 2018 }, 55_000);
   await app.render(path);
 
-  await pressButton('Still original: Suspension');
-  await pressButton('Save');
+  await pressWhenEnabled('Still original: Suspension');
+  await pressWhenEnabled('Save');
 
   expect(await screen.findByText('25,000 km left')).toBeOnTheScreen();
   expect(await readRecords(app)).toMatchObject([{ date: '2018-01-01', odometerMeters: 0 }]);
@@ -96,8 +93,8 @@ it('sets up every open item of a vehicle that was bought new', async () => {
   await seedRecord(app.database, id, { itemKeys: ['tires'], odometer: 3000 });
   await app.render(path);
 
-  await pressButton(/Bought new/);
-  await pressButton('Save');
+  await pressWhenEnabled(/Bought new/);
+  await pressWhenEnabled('Save');
 
   expect(await screen.findByText('8 of 8 known')).toBeOnTheScreen();
   expect(screen.getByText('7,000 km left · 263 days left')).toBeOnTheScreen();

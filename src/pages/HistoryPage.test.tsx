@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
-import { fillField, pressControl } from '../../dev/testing/recordForm';
+import { fillField, pressControl } from '../../dev/testing/controls';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 import { GERMAN_REGION } from '../../dev/testing/testServices';
 

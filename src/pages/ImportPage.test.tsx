@@ -7,20 +7,17 @@ import { listVehicleSummaries } from '@/db/vehicles/vehicleQueries';
 
 import { buildPickedFile } from '../../dev/fakes/fakeFilePicker';
 import { seedVehicle } from '../../dev/testing/builders';
+import { pressWhenEnabled } from '../../dev/testing/controls';
 import { failWrites } from '../../dev/testing/databaseFaults';
 import { importContent } from '../../dev/testing/importFiles';
 import { AMBIGUOUS_SHEET_CSV, FUELIO_CSV, SHEET_CSV } from '../../dev/testing/importFixtures';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
-async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 async function pickFile(content: string | Uint8Array, startedApp?: TestApp): Promise<TestApp> {
   const app = startedApp ?? (await startTestApp());
   await app.render('/import');
   app.services.filePicker.nextFile = buildPickedFile(content);
-  await press('Choose a file');
+  await pressWhenEnabled('Choose a file');
   return app;
 }
 
@@ -34,7 +31,7 @@ it.each([
 ])('opens from %s and names the supported apps', async (_, url, name) => {
   await (await startTestApp()).render(url);
 
-  await press(name);
+  await pressWhenEnabled(name);
 
   expect(await screen.findByText('Bring your history')).toBeOnTheScreen();
   expect(screen.getByText('Fuelio')).toBeOnTheScreen();
@@ -56,7 +53,7 @@ describe('the preview', () => {
   it('adds a cost type when it is selected', async () => {
     await pickFile(FUELIO_CSV);
 
-    await press(/Insurance/, 'checkbox');
+    await pressWhenEnabled(/Insurance/, 'checkbox');
 
     expect(await screen.findByText('$1,179.49')).toBeOnTheScreen();
   });
@@ -64,7 +61,7 @@ describe('the preview', () => {
   it('lists the skipped rows of a reason', async () => {
     await pickFile(FUELIO_CSV);
 
-    await press(/Cost type not selected/);
+    await pressWhenEnabled(/Cost type not selected/);
 
     expect(await screen.findByText('Row 20')).toBeOnTheScreen();
     expect(screen.getByText('Annual premium')).toBeOnTheScreen();
@@ -72,14 +69,14 @@ describe('the preview', () => {
 
   it('imports only once every question is answered', async () => {
     const app = await pickFile(AMBIGUOUS_SHEET_CSV);
-    await press('Continue');
+    await pressWhenEnabled('Continue');
     expect(await screen.findByText('Answer the 3 questions above to import.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Import 3 records' })).toBeDisabled();
 
-    await press(/Day first/, 'radio');
-    await press(/All rows/, 'radio');
-    await press(/Leave out the odometer/, 'radio');
-    await press('Import 4 records');
+    await pressWhenEnabled(/Day first/, 'radio');
+    await pressWhenEnabled(/All rows/, 'radio');
+    await pressWhenEnabled(/Leave out the odometer/, 'radio');
+    await pressWhenEnabled('Import 4 records');
 
     await screen.findByText('Import complete');
     expect(await readGarage(app)).toMatchObject([
@@ -92,25 +89,25 @@ describe('the preview', () => {
     const app = await startTestApp();
     await seedVehicle(app.database, { unit: 'mi', purchaseOdometer: 70_000 });
     await pickFile(SHEET_CSV, app);
-    await press('Continue');
+    await pressWhenEnabled('Continue');
 
-    await press(/A previous owner/, 'radio');
+    await pressWhenEnabled(/A previous owner/, 'radio');
 
     expect(await screen.findByText('$96.25')).toBeOnTheScreen();
   });
 
   it('creates the vehicle with the entered name, unit and purchase odometer', async () => {
     const app = await pickFile(SHEET_CSV);
-    await press('Continue');
+    await pressWhenEnabled('Continue');
 
-    await press(/Distances in the file/);
-    await press('Kilometers', 'radio');
-    await press(/Purchase odometer/);
+    await pressWhenEnabled(/Distances in the file/);
+    await pressWhenEnabled('Kilometers', 'radio');
+    await pressWhenEnabled(/Purchase odometer/);
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Wagon');
     fireEvent.changeText(screen.getByLabelText('Purchase odometer'), '60,000');
-    await press('Done');
+    await pressWhenEnabled('Done');
     await screen.findByText('60,000 km');
-    await press('Import 4 records');
+    await pressWhenEnabled('Import 4 records');
 
     await screen.findByText('Import complete');
     expect(await readGarage(app)).toMatchObject([
@@ -123,10 +120,10 @@ describe('the preview', () => {
     await seedVehicle(app.database);
     await pickFile(FUELIO_CSV, app);
 
-    await press(/Import into/);
-    await press('Daily Civic', 'radio');
+    await pressWhenEnabled(/Import into/);
+    await pressWhenEnabled('Daily Civic', 'radio');
     await screen.findByText(/In your garage/);
-    await press('Import 3 records');
+    await pressWhenEnabled('Import 3 records');
 
     await screen.findByText('Import complete');
     expect(await readGarage(app)).toMatchObject([
@@ -149,9 +146,9 @@ describe('the column mapping', () => {
   it('can be changed', async () => {
     await pickFile('Date,Work,Cost,Gross\n2026-01-15,Belt,30.00,36.00');
 
-    await press(/Total cost/);
-    await press(/Gross/, 'radio');
-    await press('Continue');
+    await pressWhenEnabled(/Total cost/);
+    await pressWhenEnabled(/Gross/, 'radio');
+    await pressWhenEnabled('Continue');
 
     expect(await screen.findAllByText('$36.00')).not.toEqual([]);
   });
@@ -165,7 +162,7 @@ describe('the column mapping', () => {
 
   it("is where the phone's back button leads from the preview", async () => {
     await pickFile(SHEET_CSV);
-    await press('Continue');
+    await pressWhenEnabled('Continue');
     await screen.findByText('Spend to import');
 
     act(() => router.back());
@@ -177,9 +174,9 @@ describe('the column mapping', () => {
 describe('after an import', () => {
   it("opens the vehicle, with the file's total", async () => {
     await pickFile(FUELIO_CSV);
-    await press('Import 3 records');
+    await pressWhenEnabled('Import 3 records');
 
-    await press('Open Family Estate');
+    await pressWhenEnabled('Open Family Estate');
 
     expect(await screen.findByText('Recent records')).toBeOnTheScreen();
     expect(screen.getByText('$569.49')).toBeOnTheScreen();
@@ -187,9 +184,9 @@ describe('after an import', () => {
 
   it('undoes it from the result', async () => {
     const app = await pickFile(FUELIO_CSV);
-    await press('Import 3 records');
+    await pressWhenEnabled('Import 3 records');
 
-    await press('Undo import');
+    await pressWhenEnabled('Undo import');
     await screen.findByText('Undo this import?');
     await userEvent.press(screen.getAllByRole('button', { name: 'Undo import' }).at(-1)!);
 
@@ -202,8 +199,8 @@ describe('after an import', () => {
     await importContent(app.database, FUELIO_CSV);
     await app.render('/import');
 
-    await press('Undo the import of log.csv');
-    await press('Undo import');
+    await pressWhenEnabled('Undo the import of log.csv');
+    await pressWhenEnabled('Undo import');
 
     expect(await screen.findByText('Import undone')).toBeOnTheScreen();
     expect(await readGarage(app)).toEqual([]);
@@ -222,7 +219,7 @@ describe('problems', () => {
     await app.render('/import');
     app.services.filePicker.nextFile = { ...buildPickedFile(''), byteCount: 30_000_000 };
 
-    await press('Choose a file');
+    await pressWhenEnabled('Choose a file');
 
     expect(await screen.findByText(/larger than 20 MB/)).toBeOnTheScreen();
   });
@@ -230,7 +227,7 @@ describe('problems', () => {
   it('lets the user choose among the tables of a zip file', async () => {
     await pickFile(zipSync({ 'a.csv': strToU8(SHEET_CSV), 'b.csv': strToU8(FUELIO_CSV) }));
 
-    await press(/b\.csv/);
+    await pressWhenEnabled(/b\.csv/);
 
     expect(await screen.findByText('$569.49')).toBeOnTheScreen();
   });
@@ -240,7 +237,7 @@ describe('problems', () => {
     await failWrites(app.database, 'service_records');
     await pickFile(FUELIO_CSV, app);
 
-    await press('Import 3 records');
+    await pressWhenEnabled('Import 3 records');
 
     expect(await screen.findByText(/That could not be saved/)).toBeOnTheScreen();
     expect(screen.getByText('$569.49')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../dev/testing/recordForm';
+import { pressControl } from '../../dev/testing/controls';
 import { startTestApp } from '../../dev/testing/testApp';
 
 it('leads from an unknown link to the Garage', async () => {

@@ -2,16 +2,13 @@ import { describe, expect, it } from '@jest/globals';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { pressWhenEnabled } from '../../dev/testing/controls';
 import { failWrites } from '../../dev/testing/databaseFaults';
 import { seedOilWear } from '../../dev/testing/reminderBuilders';
 import { launchTestApp, startTestApp } from '../../dev/testing/testApp';
 import { stopRuntime } from '../../dev/testing/testRuntime';
 
 const PERMISSION_TITLE = 'Want a reminder in time?';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('list', () => {
   it('acceptance 11: an overdue item raises a notification whose dot clears when it is opened', async () => {
@@ -24,12 +21,12 @@ describe('list', () => {
     await act(() => seedReading(app.database, vehicleId, 60_300));
 
     expect(await screen.findByTestId('icon-button-dot')).toBeOnTheScreen();
-    await pressButton('Notifications, 1 unread');
-    await pressButton('Unread, Oil overdue, Daily Civic, 300 km over, Jan 11');
+    await pressWhenEnabled('Notifications, 1 unread');
+    await pressWhenEnabled('Unread, Oil overdue, Daily Civic, 300 km over, Jan 11');
     expect(route.getPathname()).toBe(`/vehicles/${vehicleId}/items/oil`);
-    await pressButton('Back');
+    await pressWhenEnabled('Back');
     expect(await screen.findByRole('button', { name: /^Oil overdue/ })).toBeOnTheScreen();
-    await pressButton('Back');
+    await pressWhenEnabled('Back');
     expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
     expect(screen.queryByTestId('icon-button-dot')).toBeNull();
   });
@@ -40,7 +37,7 @@ describe('list', () => {
     await seedOilWear(app.database, { name: 'Van 2' }, 9000);
     await app.render('/notifications');
 
-    await pressButton('Mark all read');
+    await pressWhenEnabled('Mark all read');
     await screen.findByText('Earlier');
     await act(() => seedRecord(app.database, vehicleId, { itemKeys: ['oil'], odometer: 60_300 }));
 
@@ -74,8 +71,8 @@ describe('system notification', () => {
     const route = await (await launchTestApp(firstLaunch.services)).render();
 
     await waitFor(() => expect(route.getPathname()).toBe(`/vehicles/${vehicleId}/items/oil`));
-    await pressButton('Back');
-    await pressButton('Notifications');
+    await pressWhenEnabled('Back');
+    await pressWhenEnabled('Notifications');
     expect(await screen.findByRole('button', { name: /^Oil due soon/ })).toBeOnTheScreen();
   });
 });
@@ -99,7 +96,7 @@ describe('permission', () => {
     await seedFirstService();
     await screen.findByText(PERMISSION_TITLE);
     expect(notifier.permissionRequestCount).toBe(0);
-    await pressButton('Allow notifications');
+    await pressWhenEnabled('Allow notifications');
 
     await waitFor(() => expect(notifier.listScheduled()).toHaveLength(2));
   });
@@ -107,11 +104,11 @@ describe('permission', () => {
   it('can still be granted in Settings after "Not now"', async () => {
     const { notifier, seedFirstService } = await startWithoutPermission('/settings');
     await seedFirstService();
-    await pressButton('Not now');
+    await pressWhenEnabled('Not now');
     await waitFor(() => expect(screen.queryByText(PERMISSION_TITLE)).toBeNull());
     expect(notifier.permissionRequestCount).toBe(0);
 
-    await pressButton('Allow notifications');
+    await pressWhenEnabled('Allow notifications');
 
     await waitFor(() => expect(screen.queryByText('Reminders can’t reach you yet')).toBeNull());
     expect(notifier.permission).toBe('granted');
@@ -124,7 +121,7 @@ describe('permission', () => {
     await seedOilWear(app.database, {}, 10_300);
     await app.render('/notifications');
 
-    await pressButton('Open phone settings');
+    await pressWhenEnabled('Open phone settings');
     expect(notifier.settingsOpenCount).toBe(1);
     expect(screen.getByText('Oil overdue')).toBeOnTheScreen();
     notifier.permission = 'granted';
@@ -152,7 +149,7 @@ describe('settings', () => {
     await seedOilWear(app.database, { name: 'Van 2' }, 9000);
     await app.render('/settings');
 
-    await pressButton(/Widget vehicle/);
+    await pressWhenEnabled(/Widget vehicle/);
     await userEvent.press(await screen.findByRole('radio', { name: 'Van 2' }));
 
     await waitFor(() =>

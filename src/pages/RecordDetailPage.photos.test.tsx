@@ -4,8 +4,8 @@ import { act, screen } from '@testing-library/react-native';
 import { markFailed } from '@/db/photos/uploadStates';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { pressControl, waitUntilSettled } from '../../dev/testing/controls';
 import { getServerPhotos, seedPhoto, seedRemotePhoto } from '../../dev/testing/photoBuilders';
-import { pressControl, waitUntilSettled } from '../../dev/testing/recordForm';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 let app: TestApp;

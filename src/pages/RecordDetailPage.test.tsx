@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native';
 import type { ServiceRecord } from '@/domain/model';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
-import { fillField, listSavedRecords, pressControl } from '../../dev/testing/recordForm';
+import { fillField, pressControl } from '../../dev/testing/controls';
+import { listSavedRecords } from '../../dev/testing/recordForm';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 let app: TestApp;

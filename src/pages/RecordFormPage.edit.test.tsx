@@ -10,7 +10,8 @@ import { deleteVehicles } from '@/db/vehicles/vehicleWrites';
 import type { DistanceUnit, Vehicle } from '@/domain/model';
 
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
-import { fillField, fillTotal, listSavedRecords, pressControl } from '../../dev/testing/recordForm';
+import { fillField, pressControl } from '../../dev/testing/controls';
+import { fillTotal, listSavedRecords } from '../../dev/testing/recordForm';
 import { launchTestApp, startTestApp, type TestApp } from '../../dev/testing/testApp';
 import { GERMAN_REGION, US_REGION } from '../../dev/testing/testServices';
 

@@ -7,7 +7,8 @@ import { findVehicleSummary } from '@/db/vehicles/vehicleQueries';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedVehicle } from '../../dev/testing/builders';
-import { fillField, fillTotal, listSavedRecords, pressControl } from '../../dev/testing/recordForm';
+import { fillField, pressControl } from '../../dev/testing/controls';
+import { fillTotal, listSavedRecords } from '../../dev/testing/recordForm';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 let app: TestApp;

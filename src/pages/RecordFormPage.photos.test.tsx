@@ -10,13 +10,9 @@ import {
   type FakePhotoPicker,
 } from '../../dev/fakes/fakePhotoPicker';
 import { seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { fillField, pressControl, waitUntilSettled } from '../../dev/testing/controls';
 import { getServerPhotos, seedPhoto, seedRemotePhoto } from '../../dev/testing/photoBuilders';
-import {
-  fillField,
-  listSavedRecords,
-  pressControl,
-  waitUntilSettled,
-} from '../../dev/testing/recordForm';
+import { listSavedRecords } from '../../dev/testing/recordForm';
 import { launchTestApp, startTestApp, type TestApp } from '../../dev/testing/testApp';
 import { stopRuntime } from '../../dev/testing/testRuntime';
 

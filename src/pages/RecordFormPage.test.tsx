@@ -6,14 +6,9 @@ import { outbox } from '@/db/schema';
 import type { Vehicle } from '@/domain/model';
 
 import { seedReading, seedRecord, seedVehicle } from '../../dev/testing/builders';
+import { fillField, pressControl, waitUntilSettled } from '../../dev/testing/controls';
 import { failWrites } from '../../dev/testing/databaseFaults';
-import {
-  fillField,
-  fillTotal,
-  listSavedRecords,
-  pressControl,
-  waitUntilSettled,
-} from '../../dev/testing/recordForm';
+import { fillTotal, listSavedRecords } from '../../dev/testing/recordForm';
 import { startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 let app: TestApp;

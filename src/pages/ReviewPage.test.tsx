@@ -20,7 +20,7 @@ const readRecordRow = () => readRow(app.database, 'serviceRecord', record.id);
 const readVehicleRow = () => readRow(app.database, 'vehicle', vehicle.id);
 const receiveRows = (...rows: TypedRow[]) => exchangeOnce(app.database, { rows });
 
-async function pressButton(name: string | RegExp): Promise<void> {
+async function pressLastButton(name: string | RegExp): Promise<void> {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 }
 
@@ -47,7 +47,7 @@ describe('a record that was edited on two phones', () => {
     await app.render('/');
     expect(await screen.findByText('1 change needs your review')).toBeOnTheScreen();
 
-    await pressButton('Review');
+    await pressLastButton('Review');
 
     expect(await screen.findByText('Daily Civic · Jan 11, 2027')).toBeOnTheScreen();
     for (const text of ['$68.95', '$72.00', 'Not set', 'Dealer']) {
@@ -62,7 +62,7 @@ describe('a record that was edited on two phones', () => {
   ])('%s leaves a total of %d', async (buttonName, totalMinor) => {
     await app.render('/review');
 
-    await pressButton(buttonName);
+    await pressLastButton(buttonName);
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
     expect((await readRecordRow()).row.totalMinor).toBe(totalMinor);
@@ -72,7 +72,7 @@ describe('a record that was edited on two phones', () => {
     await failWrites(app.database, 'outbox');
     await app.render('/review');
 
-    await pressButton(/^Use this/);
+    await pressLastButton(/^Use this/);
 
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByText('$72.00')).toBeOnTheScreen();
@@ -82,9 +82,9 @@ describe('a record that was edited on two phones', () => {
     await receiveRows(buildConflict(reviseRow(await readVehicleRow(), { name: 'Other' })));
     await app.render('/review');
 
-    await pressButton('Keep all current');
+    await pressLastButton('Keep all current');
     await screen.findByText('Keep all current versions?');
-    await pressButton('Keep all current');
+    await pressLastButton('Keep all current');
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
@@ -95,10 +95,10 @@ it('asks before it applies a deletion that was replaced', async () => {
   await app.render('/review');
   expect(await screen.findByText('Deleted')).toBeOnTheScreen();
 
-  await pressButton(/^Use this/);
+  await pressLastButton(/^Use this/);
   expect(await screen.findByText('Delete Daily Civic?')).toBeOnTheScreen();
   expect((await readVehicleRow()).row.deletedAt).toBeNull();
-  await pressButton('Delete');
+  await pressLastButton('Delete');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect((await readRecordRow()).row.deletedAt).not.toBeNull();
@@ -108,9 +108,9 @@ it('restores a deleted vehicle that still has entries, from an empty Garage', as
   await receiveRows(reviseRow(await readVehicleRow(), DELETION));
   await app.render('/');
 
-  await pressButton('Review');
+  await pressLastButton('Review');
   expect(await screen.findByText(/9 entries were saved for it/)).toBeOnTheScreen();
-  await pressButton('Restore');
+  await pressLastButton('Restore');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   expect((await readVehicleRow()).row.deletedAt).toBeNull();
@@ -131,7 +131,7 @@ describe('a rejected change', () => {
     const router = await app.render('/review');
     expect(await screen.findByText(/correct: Parts, Notes\./)).toBeOnTheScreen();
 
-    await pressButton('Edit');
+    await pressLastButton('Edit');
 
     expect(router.getPathname()).toBe(`/records/${record.id}/edit`);
   });
@@ -139,9 +139,9 @@ describe('a rejected change', () => {
   it('returns to the backed-up version when discarded', async () => {
     await app.render('/review');
 
-    await pressButton('Discard');
+    await pressLastButton('Discard');
     await screen.findByText('Discard this change?');
-    await pressButton('Discard');
+    await pressLastButton('Discard');
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
     expect((await readRecordRow()).row.totalMinor).toBe(6895);

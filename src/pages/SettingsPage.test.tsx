@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 
 import { findCurrency } from '@/db/preferences';
 
+import { fillField, pressControl } from '../../dev/testing/controls';
 import { failWrites } from '../../dev/testing/databaseFaults';
-import { fillField, pressControl } from '../../dev/testing/recordForm';
 import { launchTestApp, startTestApp, type TestApp } from '../../dev/testing/testApp';
 
 async function openSettings(): Promise<TestApp> {

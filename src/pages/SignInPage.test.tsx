@@ -2,7 +2,8 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { seedVehicle } from '../../dev/testing/builders';
-import { fillField, pressControl, waitUntilSettled } from '../../dev/testing/recordForm';
+import { enterLastCode } from '../../dev/testing/codeField';
+import { fillField, pressControl, waitUntilSettled } from '../../dev/testing/controls';
 import { launchTestApp, startTestApp, type TestApp } from '../../dev/testing/testApp';
 import { TEST_EMAIL } from '../../dev/testing/testRuntime';
 
@@ -19,10 +20,6 @@ async function openSignIn(): Promise<TestApp> {
 async function requestCode(email = TEST_EMAIL): Promise<void> {
   await fillField('E-mail', email);
   await pressControl('E-mail me a code');
-}
-
-function enterLastCode(app: TestApp): Promise<void> {
-  return fillField('Code', app.services.server.getLastCode(TEST_EMAIL));
 }
 
 async function submitPassword(password: string): Promise<void> {

@@ -27,7 +27,7 @@ export function StatisticsPage(): ReactElement {
   );
 }
 
-function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }) {
+function StatisticsScreen({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ vehicleId?: string }>();
   // State rather than navigation, so that the period stays when the vehicle changes.

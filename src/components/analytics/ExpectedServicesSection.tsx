@@ -63,7 +63,7 @@ export function ExpectedServicesSection(props: ExpectedServicesSectionProps): Re
   );
 }
 
-function ExpectedServiceRow({ service }: { service: ExpectedService }) {
+function ExpectedServiceRow({ service }: { service: ExpectedService }): ReactElement {
   const { item, firstDate, occurrenceCount, price } = service;
   const { t } = useTranslation();
   const { formatMoney, formatMonth } = useFormatter();

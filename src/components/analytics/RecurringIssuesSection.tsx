@@ -82,7 +82,7 @@ export function RecurringIssuesSection(props: RecurringIssuesSectionProps): Reac
   );
 }
 
-function IssueRow({ issue, scope }: IssueProps) {
+function IssueRow({ issue, scope }: IssueProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatInteger, formatMoney } = useFormatter();
@@ -110,7 +110,7 @@ function IssueRow({ issue, scope }: IssueProps) {
   );
 }
 
-function IssueRecords({ issue, scope, name }: IssueProps & { name: string }) {
+function IssueRecords({ issue, scope, name }: IssueProps & { name: string }): ReactElement {
   const { subject, recordCount } = issue;
   const { t } = useTranslation();
   const query = useIssueRecords(scope, subject);

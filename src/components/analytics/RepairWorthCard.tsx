@@ -107,7 +107,11 @@ export function RepairWorthCard({ repairWorth, vehicle }: RepairWorthCardProps):
   );
 }
 
-function VerdictGauge({ assessment }: { assessment: ReplacementAssessment | TrendAssessment }) {
+function VerdictGauge({
+  assessment,
+}: {
+  assessment: ReplacementAssessment | TrendAssessment;
+}): ReactElement {
   const { t } = useTranslation();
   const { verdicts, zoneRatio } = GAUGES[assessment.basis];
   return (
@@ -122,7 +126,7 @@ function VerdictGauge({ assessment }: { assessment: ReplacementAssessment | Tren
   );
 }
 
-function DecisiveBillRow({ bill }: { bill: DecisiveBill }) {
+function DecisiveBillRow({ bill }: { bill: DecisiveBill }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
   return (

@@ -29,7 +29,7 @@ export function ReplacementCostSheet({
   );
 }
 
-function ReplacementCostForm({ vehicle, onClose }: ReplacementCostFormProps) {
+function ReplacementCostForm({ vehicle, onClose }: ReplacementCostFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useReplacementCostForm(vehicle, onClose);
   return (

@@ -32,7 +32,7 @@ export function IntervalProgress({ item, unit, usage }: IntervalProgressProps): 
     kind: IntervalKind,
     due: string,
     progress: { wear: number; remaining: number },
-  ) {
+  ): ReactElement {
     const label = t(`health.guide.dueAt.${kind}`, { due });
     const isInHeadline = kind === item.limitingInterval;
     return (

@@ -24,7 +24,11 @@ interface SpendChartProps {
 const MAX_NAMED_MONTH_COUNT = 6;
 const MAX_LABELED_MONTH_COUNT = 13;
 
-function getAxisLabel(series: SpendSeries, date: CalendarDate, formatter: Formatter) {
+function getAxisLabel(
+  series: SpendSeries,
+  date: CalendarDate,
+  formatter: Formatter,
+): string | null {
   const year = String(getYear(date));
   if (series.unit === 'year') return year;
   const monthCount = series.buckets.length;

@@ -123,7 +123,11 @@ export function StatisticsContent(props: StatisticsContentProps): ReactElement {
   );
 }
 
-function ShareSection(props: { title: string; detail?: string; children: ReactNode }) {
+function ShareSection(props: {
+  title: string;
+  detail?: string;
+  children: ReactNode;
+}): ReactElement {
   const { children, ...labelProps } = props;
   return (
     <Section {...labelProps}>

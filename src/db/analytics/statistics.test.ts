@@ -24,7 +24,7 @@ beforeEach(async () => {
   database = await openTestDatabase();
 });
 
-function read(overrides: Partial<StatisticsRequest> = {}): Promise<Statistics> {
+function readWithDefaults(overrides: Partial<StatisticsRequest> = {}): Promise<Statistics> {
   const range = { startDate: null, endDate: null };
   return database.read((executor) =>
     readStatistics(executor, { range, unit: 'km', currentDate: TEST_DATE, ...overrides }),
@@ -40,7 +40,7 @@ describe('readStatistics', () => {
     await seedRecord(database, id, { date: '2026-01-01', totalMinor: 999_00 });
 
     const range = { startDate: '2025-01-01', endDate: '2025-12-31' };
-    const statistics = await read({ vehicleId: id, range, unit: 'mi' });
+    const statistics = await readWithDefaults({ vehicleId: id, range, unit: 'mi' });
 
     expect(statistics).toMatchObject({ total: { spendMinor: 595_41 }, distance: 1391 });
     expect(statistics.rateMinor).toBeCloseTo(42.8, 1);
@@ -52,7 +52,7 @@ describe('readStatistics', () => {
     await seedRecord(database, civic.id, { odometer: 50_391, totalMinor: 100_00 });
     await seedRecord(database, van.id, { odometer: 51_000, totalMinor: 300_00 });
 
-    expect(await read()).toMatchObject({ distance: 2000, rateMinor: 20 });
+    expect(await readWithDefaults()).toMatchObject({ distance: 2000, rateMinor: 20 });
   });
 
   it('lists every vehicle, highest spend first, beside the figures of one', async () => {
@@ -61,7 +61,7 @@ describe('readStatistics', () => {
     await seedRecord(database, civic.id, { totalMinor: 100_00 });
     await seedRecord(database, van.id, { totalMinor: 300_00 });
 
-    expect(await read({ vehicleId: civic.id })).toMatchObject({
+    expect(await readWithDefaults({ vehicleId: civic.id })).toMatchObject({
       total: { spendMinor: 100_00 },
       vehicles: [
         { name: 'Van', spendMinor: 300_00 },
@@ -73,10 +73,10 @@ describe('readStatistics', () => {
   it('tells an empty period from an empty log', async () => {
     const { id } = await seedVehicle(database);
     const range = { startDate: '2026-01-01', endDate: '2026-12-31' };
-    expect((await read({ range })).hasRecordsInAnyPeriod).toBe(false);
+    expect((await readWithDefaults({ range })).hasRecordsInAnyPeriod).toBe(false);
 
     await seedRecord(database, id, { date: '2020-01-01' });
-    expect((await read({ range })).hasRecordsInAnyPeriod).toBe(true);
+    expect((await readWithDefaults({ range })).hasRecordsInAnyPeriod).toBe(true);
   });
 
   it('has sums by month, by category and by vehicle that each equal the total spend', async () => {
@@ -121,7 +121,7 @@ describe('readStatistics', () => {
           return isInRange && !isDeleted && !fields.isPaidByPreviousOwner ? fields.totalMinor : 0;
         });
 
-        const statistics = await read({ range });
+        const statistics = await readWithDefaults({ range });
 
         expect(statistics.total.spendMinor).toBe(expectedMinor);
         for (const rows of [

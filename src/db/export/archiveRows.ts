@@ -67,20 +67,20 @@ export async function forEachRowPage<Type extends ArchiveRowType>(
   visitPage: (rows: RowByType[Type][], pageIndex: number) => Promise<void>,
 ): Promise<void> {
   const { table } = getAggregate(type);
-  const rowNumber = sql<number>`${table}.rowid`;
-  let lastRowNumber = 0;
+  const rowId = sql<number>`${table}.rowid`;
+  let lastRowId = 0;
   for (let pageIndex = 0; ; pageIndex += 1) {
     const keys = await executor
-      .select({ id: table.id, rowNumber })
+      .select({ id: table.id, rowId })
       .from(table)
-      .where(and(gt(rowNumber, lastRowNumber), matchVisibleRows(type, vehicleId)))
-      .orderBy(rowNumber)
+      .where(and(gt(rowId, lastRowId), matchVisibleRows(type, vehicleId)))
+      .orderBy(rowId)
       .limit(ROWS_PER_PAGE);
     const lastKey = keys.at(-1);
     if (lastKey === undefined) return;
 
     const rowIds = keys.map(({ id }) => id);
     await visitPage(await findRowsById(executor, type, rowIds), pageIndex);
-    lastRowNumber = lastKey.rowNumber;
+    lastRowId = lastKey.rowId;
   }
 }

@@ -35,7 +35,7 @@ export function listImportBatches(executor: Executor): Promise<ImportBatch[]> {
     .orderBy(desc(sql`rowid`));
 }
 
-async function forgetBatches(transaction: Transaction, batchIds: string[]): Promise<void> {
+async function deleteBatches(transaction: Transaction, batchIds: string[]): Promise<void> {
   await transaction.delete(importBatchPages).where(inArray(importBatchPages.batchId, batchIds));
   await transaction.delete(importBatches).where(inArray(importBatches.id, batchIds));
   transaction.markChanged('ledger');
@@ -44,7 +44,7 @@ async function forgetBatches(transaction: Transaction, batchIds: string[]): Prom
 export async function saveImportBatch(transaction: Transaction, batch: ImportBatch): Promise<void> {
   await transaction.insert(importBatches).values(batch);
   const expiredBatches = (await listImportBatches(transaction)).slice(UNDOABLE_BATCH_COUNT);
-  await forgetBatches(
+  await deleteBatches(
     transaction,
     expiredBatches.map(({ id }) => id),
   );
@@ -147,5 +147,5 @@ export async function undoImportBatch(transaction: Transaction, batch: ImportBat
   for (const change of [...batch.purchaseChanges].reverse()) {
     await restorePurchase(transaction, change);
   }
-  await forgetBatches(transaction, [batch.id]);
+  await deleteBatches(transaction, [batch.id]);
 }

@@ -77,15 +77,15 @@ export async function findOdometerContext(
   executor: Executor,
   target: { vehicleId: string; date: CalendarDate; excludedId?: string },
 ): Promise<OdometerContext> {
-  const select = (search: keyof OdometerContext): SQL<string | null> =>
+  const selectTargetEntry = (search: keyof OdometerContext): SQL<string | null> =>
     selectEntry(search, sql`${target.date}`, target.excludedId);
   const [row] = await executor
     .select({
       unit: vehicles.unit,
-      previous: select('previous'),
-      next: select('next'),
-      highestEarlier: select('highestEarlier'),
-      lowestLater: select('lowestLater'),
+      previous: selectTargetEntry('previous'),
+      next: selectTargetEntry('next'),
+      highestEarlier: selectTargetEntry('highestEarlier'),
+      lowestLater: selectTargetEntry('lowestLater'),
     })
     .from(vehicles)
     .where(eq(vehicles.id, target.vehicleId));

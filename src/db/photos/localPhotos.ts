@@ -79,7 +79,7 @@ export async function listObsoleteIds(
     .select({ id: conflicts.id })
     .from(conflicts)
     .where(isNull(conflicts.deletedAt));
-  const isExpendable =
+  const isDeletable =
     expiredBefore === null
       ? undefined
       : or(
@@ -97,7 +97,7 @@ export async function listObsoleteIds(
         isNotNull(photos.deletedAt),
         eq(localPhotos.photoId, photos.id),
         ne(localPhotos.state, 'staged'),
-        isExpendable,
+        isDeletable,
       ),
     )
     .limit(limit);

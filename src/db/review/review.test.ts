@@ -29,7 +29,7 @@ const listLiveTypes = async () => [
   ...new Set((await listLiveRows(database)).map(({ type }) => type)),
 ];
 
-async function decide(
+async function saveDecision(
   write: (transaction: Transaction, review: Review) => Promise<void>,
 ): Promise<void> {
   const review = await database.read(readReview);
@@ -69,7 +69,9 @@ describe('a conflict', () => {
   });
 
   it('is dismissed on every phone when the current version is kept', async () => {
-    await decide((transaction, { conflicts }) => keepCurrentVersion(transaction, conflicts[0]!));
+    await saveDecision((transaction, { conflicts }) =>
+      keepCurrentVersion(transaction, conflicts[0]!),
+    );
 
     expect((await exchangeOnce(database)).changes).toMatchObject([
       { type: 'conflict', row: { deletedAt: expect.any(String) } },
@@ -108,7 +110,9 @@ it("restoring a vehicle's deletion deletes its children", async () => {
     rows: [buildConflict(reviseRow(await readVehicleRow(), DELETION))],
   });
 
-  await decide((transaction, { conflicts }) => restoreReplacedVersion(transaction, conflicts[0]!));
+  await saveDecision((transaction, { conflicts }) =>
+    restoreReplacedVersion(transaction, conflicts[0]!),
+  );
 
   expect(await listLiveTypes()).toEqual(['preferences']);
 });
@@ -126,14 +130,16 @@ describe('live rows of a deleted vehicle', () => {
   });
 
   it('can restore the vehicle', async () => {
-    await decide((transaction, { orphanGroups }) => restoreParent(transaction, orphanGroups[0]!));
+    await saveDecision((transaction, { orphanGroups }) =>
+      restoreParent(transaction, orphanGroups[0]!),
+    );
 
     expect((await readVehicleRow()).row.deletedAt).toBeNull();
     expect(await database.read(countReviewEntries)).toBe(0);
   });
 
   it('can be deleted', async () => {
-    await decide((transaction, { orphanGroups }) =>
+    await saveDecision((transaction, { orphanGroups }) =>
       deleteWithChildren(transaction, orphanGroups[0]!.parent),
     );
 
@@ -154,7 +160,7 @@ it('lists the live photo of a deleted record', async () => {
 
 describe('a rejected change', () => {
   const discardFirst = () =>
-    decide((transaction, { rejectedChanges }) =>
+    saveDecision((transaction, { rejectedChanges }) =>
       discardRejectedChange(transaction, rejectedChanges[0]!),
     );
 
@@ -184,7 +190,7 @@ describe('a rejected change', () => {
     record = await seedRecord(database, vehicle.id);
     await exchangeOnce(database, { findRejection: () => INVALID_NOTES });
 
-    await decide((transaction, { rejectedChanges }) =>
+    await saveDecision((transaction, { rejectedChanges }) =>
       retryRejectedChange(transaction, rejectedChanges[0]!),
     );
 

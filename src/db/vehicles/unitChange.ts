@@ -26,15 +26,15 @@ export async function changeVehicleUnit(
   vehicleId: string,
   { sourceUnit, targetUnit, mode }: UnitChange,
 ): Promise<void> {
-  const adjust = (meters: number): number =>
+  const adjustMeters = (meters: number): number =>
     mode === 'relabel' ? relabelMeters(meters, sourceUnit, targetUnit) : meters;
-  const adjustOptional = (meters: number | null): number | null =>
-    meters === null ? null : adjust(meters);
+  const adjustOptionalMeters = (meters: number | null): number | null =>
+    meters === null ? null : adjustMeters(meters);
 
   await updateRows(transaction, vehicleAggregate, eq(vehicles.id, vehicleId), (row) => ({
     ...row,
     unit: targetUnit,
-    purchaseOdometerMeters: adjust(row.purchaseOdometerMeters),
+    purchaseOdometerMeters: adjustMeters(row.purchaseOdometerMeters),
   }));
   if (mode === 'convert') return;
 
@@ -42,18 +42,18 @@ export async function changeVehicleUnit(
     transaction,
     recordAggregate,
     and(eq(serviceRecords.vehicleId, vehicleId), isNotNull(serviceRecords.odometerMeters)),
-    (row) => ({ ...row, odometerMeters: adjustOptional(row.odometerMeters) }),
+    (row) => ({ ...row, odometerMeters: adjustOptionalMeters(row.odometerMeters) }),
   );
   await updateRows(
     transaction,
     readingAggregate,
     eq(odometerReadings.vehicleId, vehicleId),
-    (row) => ({ ...row, valueMeters: adjust(row.valueMeters) }),
+    (row) => ({ ...row, valueMeters: adjustMeters(row.valueMeters) }),
   );
   await updateRows(transaction, healthItemAggregate, eq(healthItems.vehicleId, vehicleId), (row) =>
     hasGeneralDistance(row, sourceUnit)
       ? row
-      : { ...row, intervalDistanceMeters: adjustOptional(row.intervalDistanceMeters) },
+      : { ...row, intervalDistanceMeters: adjustOptionalMeters(row.intervalDistanceMeters) },
   );
 }
 

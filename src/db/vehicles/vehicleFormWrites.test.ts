@@ -13,7 +13,7 @@ import { findVehicle } from './vehicleQueries';
 async function setUpVehicle() {
   const database = await openTestDatabase();
   const vehicle = buildVehicle({ unit: 'km', purchaseOdometer: 50_000 });
-  const submit = (submission) =>
+  const submitForm = (submission) =>
     database.write((transaction) =>
       submitVehicle(transaction, {
         currentOdometer: null,
@@ -23,12 +23,12 @@ async function setUpVehicle() {
       }),
     );
   const readVehicle = () => database.read((executor) => findVehicle(executor, vehicle.id));
-  await submit({ vehicle, currentOdometer: 60_000, currentDate: '2027-01-01' });
+  await submitForm({ vehicle, currentOdometer: 60_000, currentDate: '2027-01-01' });
   return {
     database,
     id: vehicle.id,
     readVehicle,
-    edit: async (submission) => submit({ vehicle: await readVehicle(), ...submission }),
+    edit: async (submission) => submitForm({ vehicle: await readVehicle(), ...submission }),
     readReadings: () =>
       database.read((executor) => listReadings(executor, vehicle.id, { limit: 10 })),
     async readOilItem() {

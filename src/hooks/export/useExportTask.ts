@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { TaskOptions } from '@/services/export/exportTask';
 import type { SharedFile } from '@/services/sharing/fileSharing';
+import type { TaskOptions } from '@/services/tasks/progress';
 
 import { type Task, useTask } from '../useTask';
 

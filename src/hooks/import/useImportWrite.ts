@@ -1,7 +1,7 @@
 import type { ImportBatch } from '@/db/import/importBatches';
 import type { Vehicle } from '@/domain/model';
 import { playSuccessHaptic } from '@/hooks/playSuccessHaptic';
-import type { TaskOptions } from '@/services/export/exportTask';
+import type { TaskOptions } from '@/services/tasks/progress';
 
 import { type Task, useTask } from '../useTask';
 

@@ -21,14 +21,17 @@ export function createQueryClient(): QueryClient {
 
 export function refreshQueriesOnWrite(queryClient: QueryClient, database: Database): void {
   database.subscribe((changedTopics) => {
-    const predicate = (query: Query): boolean =>
+    const isAffected = (query: Query): boolean =>
       query.meta?.topics.some((topic) => changedTopics.has(topic)) ?? false;
     // Removed rather than marked stale, so that a form never opens on outdated values.
     queryClient.removeQueries({
-      predicate: (query) => predicate(query) && query.getObserversCount() === 0,
+      predicate: (query) => isAffected(query) && query.getObserversCount() === 0,
     });
     // Reads run one at a time, and the newest queries are those of the screen on top.
-    for (const { queryKey } of queryClient.getQueryCache().findAll({ predicate }).reverse()) {
+    for (const { queryKey } of queryClient
+      .getQueryCache()
+      .findAll({ predicate: isAffected })
+      .reverse()) {
       void queryClient.invalidateQueries({ queryKey, exact: true });
     }
   });

@@ -132,7 +132,7 @@ export async function restoreSession(
     signOut: () =>
       runIfSignedIn(async (account) => {
         // If this fails, the session stays in the account's list until it is revoked or expires.
-        revokeSession(services).catch(noop);
+        revokeCurrentSession(services).catch(noop);
         await endSession(account, null);
       }),
 
@@ -145,7 +145,7 @@ export async function restoreSession(
   };
 }
 
-async function revokeSession({ apiConfig, tokenStore }: AppServices): Promise<void> {
+async function revokeCurrentSession({ apiConfig, tokenStore }: AppServices): Promise<void> {
   const tokens = await tokenStore.load();
   if (tokens === null) return;
   await createPublicClient(apiConfig).post('/auth/sign-out', { refreshToken: tokens.refreshToken });

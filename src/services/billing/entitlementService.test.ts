@@ -51,12 +51,13 @@ describe('verification', () => {
 
   it('does not let a slow answer undo a later purchase', async () => {
     const { services, entitlements, readIsPro } = await startAccount();
-    let answer: (entitlement: Entitlement) => void = () => {};
-    services.billing.getEntitlement = () => new Promise((resolve) => (answer = resolve));
+    let resolveEntitlement: (entitlement: Entitlement) => void = () => {};
+    services.billing.getEntitlement = () =>
+      new Promise((resolve) => (resolveEntitlement = resolve));
     const verification = entitlements.verify();
 
     await entitlements.purchase();
-    answer(FREE_ENTITLEMENT);
+    resolveEntitlement(FREE_ENTITLEMENT);
     await verification;
 
     expect(await readIsPro()).toBe(true);

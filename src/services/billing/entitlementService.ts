@@ -7,7 +7,7 @@ import type { Billing, Offer, PurchaseResult } from './billing';
 export type BillingOutcome =
   PurchaseResult['status'] | 'restored' | 'nothingToRestore' | 'unreachable';
 
-/** Asks billing and caches its answers. An unreachable billing leaves the cache as it is. */
+/** Asks billing and caches its responses. An unreachable billing leaves the cache as it is. */
 export interface EntitlementService {
   getOffer(): Promise<Offer | null>;
   verify(): Promise<void>;
@@ -20,7 +20,7 @@ function createEntitlementService(scope: AccountScope, billing: Billing): Entitl
   let lastSequence = 0;
   let savedSequence = 0;
 
-  /** Ignores an answer that was requested before the cached one, such as before a purchase. */
+  /** Ignores a response that was requested before the cached one, such as before a purchase. */
   async function saveEntitlement(entitlement: Entitlement, sequence: number): Promise<void> {
     if (sequence < savedSequence) return;
     savedSequence = sequence;
@@ -28,9 +28,9 @@ function createEntitlementService(scope: AccountScope, billing: Billing): Entitl
   }
 
   /** Resolves to null when billing is unreachable, or when the account closed in the meantime. */
-  async function awaitAnswer<Answer>(request: Promise<Answer>): Promise<Answer | null> {
-    const answer = await request.catch(() => null);
-    return signal.aborted ? null : answer;
+  async function awaitResponse<Result>(request: Promise<Result>): Promise<Result | null> {
+    const response = await request.catch(() => null);
+    return signal.aborted ? null : response;
   }
 
   return {
@@ -38,18 +38,18 @@ function createEntitlementService(scope: AccountScope, billing: Billing): Entitl
 
     async verify() {
       const sequence = ++lastSequence;
-      const entitlement = await awaitAnswer(billing.getEntitlement());
+      const entitlement = await awaitResponse(billing.getEntitlement());
       if (entitlement) await saveEntitlement(entitlement, sequence);
     },
 
     async purchase() {
-      const result = await awaitAnswer(billing.purchase());
+      const result = await awaitResponse(billing.purchase());
       if (result?.status === 'purchased') await saveEntitlement(result.entitlement, ++lastSequence);
       return result?.status ?? 'unreachable';
     },
 
     async restore() {
-      const entitlement = await awaitAnswer(billing.restore());
+      const entitlement = await awaitResponse(billing.restore());
       if (entitlement === null) return 'unreachable';
       await saveEntitlement(entitlement, ++lastSequence);
       const cachedEntitlement = await database.read(findCachedEntitlement);

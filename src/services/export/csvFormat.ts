@@ -47,7 +47,7 @@ const CUSTOM_ITEM_PREFIX = 'custom: ';
 const PART_LINE = /^(\d+) x (.+) @ (\S+)$/;
 
 // A spreadsheet that splits the file at another separator starts a cell inside the text, so a
-// formula is defused after every possible separator and line break, and not only at the start.
+// formula is escaped after every possible separator and line break, and not only at the start.
 const CELL_START = '(^|[,;\\t\\r\\n])';
 const FORMULA_AHEAD = '(?=[\'" \\u00a0]*[=+\\-@＝＋－＠])';
 const FORMULA_START = new RegExp(`${CELL_START}${FORMULA_AHEAD}`, 'g');

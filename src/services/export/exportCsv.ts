@@ -8,8 +8,8 @@ import { listVehicles } from '@/db/vehicles/vehicleQueries';
 import { convertFromMeters } from '@/domain/distance';
 import { isStandardItemKey, type Vehicle } from '@/domain/model';
 import type { DateRange } from '@/domain/period';
+import { createScheduler, type Scheduler } from '@/services/tasks/scheduler';
 
-import { createScheduler, type Scheduler } from '../import/scheduler';
 import type { DecimalMark } from '../import/values/numbers';
 import {
   CSV_COLUMNS,

@@ -1,13 +1,5 @@
 import type { CalendarDate } from '@/domain/model';
 
-/** The controls of a long export or import. */
-export interface TaskOptions {
-  /** Receives the finished share of the work, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-  /** Aborting rejects, which rolls an import back. */
-  signal?: AbortSignal;
-}
-
 /** The export would exceed a stated limit. */
 export class ExportLimitError extends Error {
   constructor(message: string) {

@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import { listUsedVehicleIds } from '@/db/import/existingEntries';
 import { listVehicles } from '@/db/vehicles/vehicleQueries';
 import { sumAmounts } from '@/domain/money';
+import { createScheduler } from '@/services/tasks/scheduler';
 
 import { decideConventions } from './plan/decideConventions';
 import { extractEntries, readLayout } from './plan/extractEntries';
@@ -21,7 +22,6 @@ import type {
 import { planVehicle, type VehiclePlanOptions, type VehiclePlanResult } from './plan/planVehicle';
 import { buildValidRecords, selectCostTypes, selectCurrency } from './plan/selectRecords';
 import type { ImportSource } from './readImportFile';
-import { createScheduler } from './scheduler';
 
 export interface PlanOptions {
   database: Database;

@@ -1,3 +1,5 @@
+import { createScheduler, type Scheduler } from '@/services/tasks/scheduler';
+
 import { decodeText } from './file/decodeText';
 import { detectFileKind } from './file/fileKind';
 import { parseRows, type Row } from './file/parseRows';
@@ -7,7 +9,6 @@ import type { PickedFile } from './filePicker';
 import { detectFormat } from './formats/detectFormat';
 import type { ImportFormat } from './formats/sourceFormat';
 import { ImportError, MAX_FILE_BYTES } from './importError';
-import { createScheduler, type Scheduler } from './scheduler';
 
 export interface ReadOptions {
   /** The table to read from a zip file that holds several. */

@@ -23,7 +23,7 @@ import { openTestDatabase } from '../../../dev/testing/testDatabase';
 import { createTemporaryDirectory } from '../../../dev/tools/paths';
 import { writeImport } from './writeImport';
 
-const TWIN_ROWS = 'Date,Odometer,Work,Cost\n2026-01-15,100,Bulb,5\n2026-01-15,100,Bulb,5';
+const IDENTICAL_ROWS = 'Date,Odometer,Work,Cost\n2026-01-15,100,Bulb,5\n2026-01-15,100,Bulb,5';
 
 async function readRecords(database: Database) {
   const views = await database.read((executor) =>
@@ -102,9 +102,9 @@ describe('an import', () => {
 describe('importing again', () => {
   it('counts two identical rows of one file, once', async () => {
     const database = await openTestDatabase();
-    await importContent(database, TWIN_ROWS);
+    await importContent(database, IDENTICAL_ROWS);
 
-    const plan = await planContent(`${TWIN_ROWS}\n2026-01-15,100,Bulb,5`, {}, database);
+    const plan = await planContent(`${IDENTICAL_ROWS}\n2026-01-15,100,Bulb,5`, {}, database);
 
     expect(await readRecords(database)).toHaveLength(2);
     expect(plan).toMatchObject({

@@ -8,13 +8,13 @@ import type { PurchaseChange } from '@/db/schema';
 import { findVehicle } from '@/db/vehicles/vehicleQueries';
 import { createVehicles, saveVehicles } from '@/db/vehicles/vehicleWrites';
 import type { ServiceRecord } from '@/domain/model';
+import type { TaskOptions } from '@/services/tasks/progress';
+import { createScheduler } from '@/services/tasks/scheduler';
 
-import type { TaskOptions } from '../export/exportTask';
 import { prepareCustomItems } from './customItemLinks';
 import { deriveRowId } from './plan/identity';
 import { type ImportPlan, NEW_VEHICLE, type VehiclePlan } from './plan/planTypes';
 import { selectEarlierPurchase } from './plan/purchase';
-import { createScheduler } from './scheduler';
 
 const ROWS_PER_WRITE = 500;
 

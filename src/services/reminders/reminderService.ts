@@ -76,7 +76,10 @@ export function startReminderService(
     }),
   }));
 
-  async function checkAccount({ database, signal, sync }: Account, localization: Localization) {
+  async function checkAccount(
+    { database, signal, sync }: Account,
+    localization: Localization,
+  ): Promise<void> {
     await notifier.setChannelName(localization.t('reminders.channelName'));
     const permission = await notifier.getPermission();
     status.setState({ permission });

@@ -23,7 +23,13 @@ interface LabelProps {
 }
 
 /** A widget has a fixed size and cannot scroll, so its text does not scale. */
-function Label({ text, color, size = 12, isBold = false, lineCount = 1 }: LabelProps) {
+function Label({
+  text,
+  color,
+  size = 12,
+  isBold = false,
+  lineCount = 1,
+}: LabelProps): ReactElement {
   return (
     <TextWidget
       text={text}
@@ -51,7 +57,10 @@ function ScoreRing({
   );
 }
 
-function StatusLabel({ content: { status, statusLabel }, palette }: LayoutProps<WidgetItem>) {
+function StatusLabel({
+  content: { status, statusLabel },
+  palette,
+}: LayoutProps<WidgetItem>): ReactElement {
   return (
     <FlexWidget style={{ ...ROW_STYLE, flexGap: spacing.xs }}>
       <SvgWidget
@@ -63,7 +72,7 @@ function StatusLabel({ content: { status, statusLabel }, palette }: LayoutProps<
   );
 }
 
-function MessageLayout({ content, palette }: LayoutProps<MessageContent>) {
+function MessageLayout({ content, palette }: LayoutProps<MessageContent>): ReactElement {
   return (
     <FlexWidget style={COLUMN_STYLE}>
       <SvgWidget svg={createGaugeSvg(palette.accent)} style={{ width: 32, height: 32 }} />
@@ -75,7 +84,7 @@ function MessageLayout({ content, palette }: LayoutProps<MessageContent>) {
   );
 }
 
-function CompactLayout({ content, palette }: LayoutProps<HealthContent>) {
+function CompactLayout({ content, palette }: LayoutProps<HealthContent>): ReactElement {
   const [worstItem] = content.items;
   return (
     <FlexWidget style={COLUMN_STYLE}>
@@ -97,7 +106,7 @@ function CompactLayout({ content, palette }: LayoutProps<HealthContent>) {
   );
 }
 
-function WideLayout({ content, palette }: LayoutProps<HealthContent>) {
+function WideLayout({ content, palette }: LayoutProps<HealthContent>): ReactElement {
   return (
     <FlexWidget style={{ ...FILL_STYLE, ...ROW_STYLE, flexGap: spacing.lg }}>
       <FlexWidget style={{ width: 96, alignItems: 'center', flexGap: spacing.xs }}>

@@ -4,9 +4,9 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Database } from '@/db/database';
 import { ARCHIVE_ROW_TYPES, countArchiveRows, forEachRowPage } from '@/db/export/archiveRows';
 import type { Timestamp } from '@/domain/model';
+import { createWorkReporter, type TaskOptions } from '@/services/tasks/progress';
 
-import { createScheduler } from '../../import/scheduler';
-import { ExportLimitError, type TaskOptions } from '../exportTask';
+import { ExportLimitError } from '../exportTask';
 import {
   ARCHIVE_VERSION,
   countPages,
@@ -34,8 +34,14 @@ export interface ArchiveExportOptions extends TaskOptions {
   appendBytes(bytes: Uint8Array): void;
 }
 
+interface ZipWriter {
+  addJson(name: string, value: unknown): void;
+  addUncompressed(name: string, bytes: Uint8Array): void;
+  finish(): void;
+}
+
 /** Throws an `ExportLimitError` rather than write an archive that the importer would refuse. */
-function createZipWriter(appendBytes: ArchiveExportOptions['appendBytes']) {
+function createZipWriter(appendBytes: ArchiveExportOptions['appendBytes']): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   let zipError: Error | null = null;
   let archiveByteCount = 0;
@@ -84,17 +90,10 @@ export async function exportArchive(
   database: Database,
   { vehicleId, currency, exportedAt, readPhoto, ...options }: ArchiveExportOptions,
 ): Promise<{ missingPhotoCount: number }> {
-  const scheduler = createScheduler(options.signal);
   const writer = createZipWriter(options.appendBytes);
   const photoIds: string[] = [];
   let totalWork = 0;
-  let finishedWork = 0;
-
-  function reportWork(work: number): Promise<void> {
-    finishedWork += work;
-    options.onProgress?.(finishedWork / totalWork);
-    return scheduler.yieldIfDue();
-  }
+  const reportWork = createWorkReporter(options, () => totalWork);
 
   // One read is one consistent snapshot, even while sync is running.
   await database.read(async (executor) => {

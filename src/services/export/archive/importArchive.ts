@@ -9,10 +9,9 @@ import { type RowEdit, saveRows } from '@/db/syncedRows';
 import { listVehicles } from '@/db/vehicles/vehicleQueries';
 import { isStandardItemKey } from '@/domain/model';
 import { sumAmounts } from '@/domain/money';
+import { createWorkReporter, type TaskOptions } from '@/services/tasks/progress';
 
-import { createScheduler } from '../../import/scheduler';
 import type { PhotoStore } from '../../photos/photoStore';
-import type { TaskOptions } from '../exportTask';
 import { type ArchiveRow, measureWork, ROWS_PER_PHOTO } from './archiveFormat';
 import { compareRows } from './compareRows';
 import { type ArchivePlan, sumOwnSpend } from './planArchiveImport';
@@ -39,7 +38,7 @@ async function writeRows(
     purchaseChanges: [],
   };
 
-  function noteForUndo(type: DataRowType | 'photo', rows: { id: string }[]): Promise<void> {
+  function addToBatch(type: DataRowType | 'photo', rows: { id: string }[]): Promise<void> {
     const rowIds = rows.map(({ id }) => id);
     return addBatchRows(transaction, batch.id, type, rowIds);
   }
@@ -59,26 +58,26 @@ async function writeRows(
   if ((await listVehicles(transaction)).length === 0) {
     await saveCurrency(transaction, archive.manifest.currency);
   }
-  await addRows('vehicle', (vehicles) => noteForUndo('vehicle', vehicles));
+  await addRows('vehicle', (vehicles) => addToBatch('vehicle', vehicles));
   // A standard item is deleted only with its vehicle.
   await addRows('healthItem', (items) =>
-    noteForUndo(
+    addToBatch(
       'healthItem',
       items.filter(({ key }) => !isStandardItemKey(key)),
     ),
   );
   await addRows('odometerReading', (readings) => {
     batch.readingCount += readings.length;
-    return noteForUndo('odometerReading', readings);
+    return addToBatch('odometerReading', readings);
   });
   await addRows('serviceRecord', (records) => {
     batch.recordCount += records.length;
     batch.totalMinor = sumAmounts([batch.totalMinor, sumOwnSpend(records)]);
-    return noteForUndo('serviceRecord', records);
+    return addToBatch('serviceRecord', records);
   });
   const { absentRows: photos } = await compareRows(transaction, 'photo', addedPhotos);
   await attachPhotos(transaction, photos);
-  await noteForUndo('photo', photos);
+  await addToBatch('photo', photos);
 
   await saveImportBatch(transaction, batch);
   return batch;
@@ -88,18 +87,11 @@ async function writeRows(
 export async function importArchive(
   database: Database,
   plan: ArchivePlan,
-  { photos, onProgress, signal }: ArchiveImportOptions,
+  { photos, ...options }: ArchiveImportOptions,
 ): Promise<ImportBatch> {
   const { archive, addedPhotos } = plan;
-  const scheduler = createScheduler(signal);
   const totalWork = measureWork({ ...archive.manifest.rowCounts, photo: addedPhotos.length });
-  let finishedWork = 0;
-
-  function reportWork(work: number): Promise<void> {
-    finishedWork += work;
-    onProgress?.(finishedWork / totalWork);
-    return scheduler.yieldIfDue();
-  }
+  const reportWork = createWorkReporter(options, () => totalWork);
 
   try {
     for (const { id } of addedPhotos) {

@@ -3,8 +3,8 @@ import type { ArchiveRowCounts, ArchiveRowType } from '@/db/export/archiveRows';
 import { listVehicles } from '@/db/vehicles/vehicleQueries';
 import type { CalendarDate } from '@/domain/model';
 import { sumAmounts } from '@/domain/money';
+import { createScheduler } from '@/services/tasks/scheduler';
 
-import { createScheduler } from '../../import/scheduler';
 import type { ArchiveRow } from './archiveFormat';
 import { compareRows } from './compareRows';
 import type { Archive } from './openArchive';
@@ -67,7 +67,10 @@ export async function planArchiveImport(
   }
 
   /** Returns the rows that the import would add. */
-  async function planRows<Type extends ArchiveRowType>(type: Type, rows: ArchiveRow<Type>[]) {
+  async function planRows<Type extends ArchiveRowType>(
+    type: Type,
+    rows: ArchiveRow<Type>[],
+  ): Promise<ArchiveRow<Type>[]> {
     for (const { id } of rows) {
       if (typesById.has(id)) throw createDamageError(`The id ${id} occurs twice.`);
       typesById.set(id, type);

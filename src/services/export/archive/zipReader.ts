@@ -17,6 +17,18 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
+interface FieldReader {
+  bytes: Uint8Array;
+  getUint16: (fieldOffset: number) => number;
+  getUint32: (fieldOffset: number) => number;
+}
+
+interface DirectoryLocation {
+  entryCount: number;
+  size: number;
+  offset: number;
+}
+
 /** The signatures, fixed sizes and field offsets of the three record types. */
 const END_RECORD = {
   signature: 0x06054b50,
@@ -50,7 +62,7 @@ export function createDamageError(cause: unknown): ImportError {
   return new ImportError({ code: 'damagedArchive' }, { cause });
 }
 
-async function readFields(file: PickedFile, offset: number, size: number) {
+async function readFields(file: PickedFile, offset: number, size: number): Promise<FieldReader> {
   const bytes = await file.readRange(offset, size);
   if (bytes.length < size) throw createDamageError(`The file ends before ${offset + size}.`);
 
@@ -73,7 +85,7 @@ export async function startsWithEntry(file: PickedFile, name: string): Promise<b
   );
 }
 
-async function locateDirectory(file: PickedFile) {
+async function locateDirectory(file: PickedFile): Promise<DirectoryLocation> {
   const tailSize = Math.min(file.byteCount, END_RECORD.size + MAX_COMMENT_LENGTH);
   const tail = await readFields(file, file.byteCount - tailSize, tailSize);
   for (let start = tailSize - END_RECORD.size; start >= 0; start -= 1) {

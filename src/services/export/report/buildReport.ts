@@ -2,9 +2,10 @@ import type { Database } from '@/db/database';
 import { readReportRows, readReportTotals } from '@/db/export/reportQueries';
 import type { RecordView } from '@/db/records/recordQueries';
 import { resolvePeriod } from '@/domain/period';
+import type { TaskOptions } from '@/services/tasks/progress';
+import { createScheduler } from '@/services/tasks/scheduler';
 
-import { createScheduler } from '../../import/scheduler';
-import { ExportLimitError, type TaskOptions } from '../exportTask';
+import { ExportLimitError } from '../exportTask';
 import { renderReport } from './renderReport';
 import {
   findExceededLimit,

@@ -14,7 +14,10 @@ import type { Receipt, Report } from './reportModel';
 const MAX_TITLE_PART_COUNT = 3;
 
 /** Without costs, only the parts. */
-function listLines({ t, formatter, includesCosts }: Report, record: ServiceRecord) {
+function listLines(
+  { t, formatter, includesCosts }: Report,
+  record: ServiceRecord,
+): { label: string; amountMinor: number }[] {
   const partLines = record.parts.map((part) => ({
     label:
       part.quantity > 1 ? `${formatter.formatInteger(part.quantity)} × ${part.name}` : part.name,

@@ -1,8 +1,9 @@
 import { escapeRegExp } from 'es-toolkit';
 import Papa from 'papaparse';
 
+import type { Scheduler } from '@/services/tasks/scheduler';
+
 import { ImportError, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../importError';
-import type { Scheduler } from '../scheduler';
 import type { Separator } from './separator';
 
 /** A row with at least one non-empty cell. */
@@ -46,7 +47,7 @@ function cleanCells(rawCells: string[]): string[] {
   return rawCells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH));
 }
 
-/** Throws an `ImportError` as soon as the row limit is passed or a quote swallows later rows. */
+/** Throws an `ImportError` as soon as the row limit is passed or an unclosed quote spans later rows. */
 export async function parseRows(
   text: string,
   separator: Separator,

@@ -7,7 +7,7 @@ export type Separator = (typeof SEPARATORS)[number];
 const SAMPLE_LENGTH = 32_768;
 
 /** A sign that the cell was split at the wrong character. */
-const LEFTOVER_SYNTAX = /[,;\t|]|"[^"]*"./;
+const UNSPLIT_SYNTAX = /[,;\t|]|"[^"]*"./;
 
 /** Counts the cleanly split cells, twice in a row that is as long as the one above it. */
 function scoreSeparator(sample: string, separator: Separator): number {
@@ -15,7 +15,7 @@ function scoreSeparator(sample: string, separator: Separator): number {
   return sum(
     data.map((cells, index) => {
       if (cells.length === 1) return 0;
-      const cleanCount = cells.filter((cell) => !LEFTOVER_SYNTAX.test(cell.trim())).length;
+      const cleanCount = cells.filter((cell) => !UNSPLIT_SYNTAX.test(cell.trim())).length;
       return cells.length === data[index - 1]?.length ? 2 * cleanCount : cleanCount;
     }),
   );

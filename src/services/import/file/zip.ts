@@ -1,7 +1,8 @@
 import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
 
+import type { Scheduler } from '@/services/tasks/scheduler';
+
 import { ImportError, MAX_FILE_BYTES } from '../importError';
-import type { Scheduler } from '../scheduler';
 
 /** Deflate expands at most about 1,000 times, which bounds the output of one slice. */
 const SLICE_BYTE_COUNT = 8192;

@@ -156,12 +156,12 @@ function isMostly(cells: string[], predicate: (cell: string) => boolean): boolea
 
 /** Whether each of `sums` exceeds its neighbor by the amount in its own row, in either order. */
 function isRunningTotal(sums: number[], amounts: number[]): boolean {
-  const accumulates = (step: number): boolean =>
+  const isRunningTotal = (step: number): boolean =>
     sums.every((sum, index) => {
       const previousSum = sums[index - step];
       return previousSum === undefined || sum - previousSum === amounts[index];
     });
-  return new Set(sums).size > 2 && (accumulates(1) || accumulates(-1));
+  return new Set(sums).size > 2 && (isRunningTotal(1) || isRunningTotal(-1));
 }
 
 /** A sheet's "Total" is often the sum of all rows so far, which must not be read as each row's. */

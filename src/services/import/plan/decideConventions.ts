@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/domain/model';
+import type { Scheduler } from '@/services/tasks/scheduler';
 
 import type { SourceEntry, SourceLayout } from '../formats/sourceFormat';
-import type { Scheduler } from '../scheduler';
 import { type DateReadings, parseDateCell, removeTimeOfDay } from '../values/dates';
 import { inferDateOrder, inferDecimalMark } from '../values/fileConventions';
 import { type DecimalMark, type NumberCell, splitNumberCell } from '../values/numbers';

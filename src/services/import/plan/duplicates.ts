@@ -9,8 +9,8 @@ import {
 } from '@/db/import/existingEntries';
 import { convertOptionalFromMeters } from '@/domain/distance';
 import type { Vehicle } from '@/domain/model';
+import type { Scheduler } from '@/services/tasks/scheduler';
 
-import type { Scheduler } from '../scheduler';
 import { deriveRowId } from './identity';
 import type { Identified } from './planTypes';
 

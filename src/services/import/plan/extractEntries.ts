@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import type { Scheduler } from '@/services/tasks/scheduler';
+
 import type { Row } from '../file/parseRows';
 import { type ColumnMapping, findSheetTable, proposeColumnMapping } from '../formats/columnMapping';
 import { FORMAT_ADAPTERS } from '../formats/detectFormat';
@@ -7,7 +9,6 @@ import type { SourceEntry, SourceLayout, SourceTable } from '../formats/sourceFo
 import { readSheetLayout } from '../formats/spreadsheet';
 import { ImportError, MAX_ROW_COUNT } from '../importError';
 import type { ImportSource } from '../readImportFile';
-import type { Scheduler } from '../scheduler';
 import { normalizeLabel } from '../text/normalizeLabel';
 import { findDistanceUnit } from '../values/units';
 import type { SkippedRow } from './planTypes';

@@ -2,9 +2,9 @@ import { memoize } from 'es-toolkit';
 
 import { MAX_ODOMETER } from '@/domain/limits';
 import type { CalendarDate, RecordCategory } from '@/domain/model';
+import type { Scheduler } from '@/services/tasks/scheduler';
 
 import { SERVICE_COST_TYPE, type SourceLayout } from '../formats/sourceFormat';
-import type { Scheduler } from '../scheduler';
 import { findCategory } from '../text/classification';
 import { findRenewedItems } from '../text/itemLinks';
 import { resolveCurrency } from '../values/currencies';

@@ -4,9 +4,9 @@ import type { Database } from '@/db/database';
 import { convertDistance } from '@/domain/distance';
 import { MAX_ODOMETER } from '@/domain/limits';
 import type { DistanceUnit, Vehicle } from '@/domain/model';
+import type { Scheduler } from '@/services/tasks/scheduler';
 
 import type { SourceVehicle } from '../formats/sourceFormat';
-import type { Scheduler } from '../scheduler';
 import { partitionDuplicates } from './duplicates';
 import { deriveVehicleId, identifyReadings, identifyRecords } from './identity';
 import { findImplausibleOdometers } from './implausibleOdometers';

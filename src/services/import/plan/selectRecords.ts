@@ -3,8 +3,8 @@ import { memoize, orderBy, partition, uniq } from 'es-toolkit';
 import type { CalendarDate } from '@/domain/model';
 import { calculateRecordTotal, sumAmounts } from '@/domain/money';
 import { validateRecord } from '@/domain/recordValidation';
+import type { Scheduler } from '@/services/tasks/scheduler';
 
-import type { Scheduler } from '../scheduler';
 import { isLaborLabel } from '../text/classification';
 import { normalizeLabel } from '../text/normalizeLabel';
 import { buildPartLine } from './parseAmounts';
@@ -82,7 +82,7 @@ export function selectCurrency(
   const paidDrafts = drafts.filter((draft) => draft.totalMinor > 0);
   const statedCurrencies = uniq(paidDrafts.flatMap((draft) => draft.currency ?? []));
   const unmarkedCount = paidDrafts.filter((draft) => draft.currency === null).length;
-  // A sign on a few rows marks the exceptions, while a sign on most rows speaks for the rest.
+  // A sign on a few rows marks the exceptions, while a sign on most rows applies to the rest.
   const hasOnlyExceptions = unmarkedCount > paidDrafts.length / 2;
   const unmarkedCurrency =
     statedCurrencies.length === 1 && !hasOnlyExceptions ? statedCurrencies[0] : context.currency;

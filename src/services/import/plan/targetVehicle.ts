@@ -21,7 +21,7 @@ interface TargetOptions {
   sources: SourceVehicle[];
 }
 
-function listNamesakes(
+function listNameMatches(
   source: SourceVehicle,
   { existingVehicles, sources }: TargetOptions,
 ): Vehicle[] {
@@ -51,8 +51,8 @@ export async function proposeTarget(
     (await findEarlierTargetId(readings, { database, table: 'readings', vehicleIds }));
   if (earlierTargetId !== undefined) return earlierTargetId;
 
-  const [namesake, otherNamesake] = listNamesakes(source, options);
-  return namesake && !otherNamesake ? namesake.id : NEW_VEHICLE;
+  const [match, otherMatch] = listNameMatches(source, options);
+  return match && !otherMatch ? match.id : NEW_VEHICLE;
 }
 
 /** Builds a vehicle that passes the vehicle form's rules. The caller sets its purchase. */

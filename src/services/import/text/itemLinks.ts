@@ -10,7 +10,7 @@ interface ItemVocabulary {
   /** Names the item. German compounds match as whole words, so "Getriebeöl" is not "Öl". */
   name: RegExp;
   /** Phrases that contain the name and mean something else. They are removed before the match. */
-  decoys?: RegExp;
+  falsePositives?: RegExp;
   /** Words that rule out the whole clause. */
   exclusions?: RegExp;
 }
@@ -18,14 +18,14 @@ interface ItemVocabulary {
 const VOCABULARIES: Record<StandardItemKey, ItemVocabulary> = {
   oil: {
     name: /\b(oil|oilchange|lof|(motor(en)?)?oe?l(wechsel|service)?|vidange|oleo|aceite|olio|olie)\b|масл[оа]/,
-    decoys:
+    falsePositives:
       /\b(oil|oe?l) (filters?|pan|pump|leaks?|leaking|seals?|gaskets?|cooler|pressure|sensor|cap|light|additives?|analysis|level|line|separator|drain|dipstick|consumption|catch|spray|treatment|undercoat\w*)\b|\b(filtro|filtre) \w+ \w+/g,
     exclusions:
       /\b(gear|gearbox|trans|transmission|transfer|diff|differential|axle|fork|chain|steering|hydraulic|brake|clutch|cvt|dsg|atf|haldex|compressor|final drive|getriebe|cambio|caja|boite)\b|кпп|трансмис/,
   },
   brakes: {
     name: /\b(brakes?|pads|rotors?|bremsen?(wechsel|service)?|brems(belag|belaeg|scheibe|klotz|kloetz|backe|trommel)\w*|pastilhas|pastillas|plaquettes)\b|колодк/,
-    decoys:
+    falsePositives:
       /\b((parking|hand|emergency|e) brakes?|brakes? (lights?|lamps?|bulbs?|fluid|oil|lines?|hoses?|pipes?|cables?|pedal|switch|booster|master|cylinders?|calipers?|cleaner|bleed\w*|flush\w*|sensors?|levers?|noise|squeal\w*|controller|grease|adjust\w*))\b/g,
     exclusions: /\b(distributor|pedal|bled|bleed\w*|polish\w*|entluftet|entluften)\b/,
   },
@@ -34,7 +34,7 @@ const VOCABULARIES: Record<StandardItemKey, ItemVocabulary> = {
     exclusions:
       /\b(rotat\w*|pressures?|balanc\w*|rebalanc\w*|align\w*|repair\w*|patch\w*|plug\w*|punctur\w*|flat|swap\w*|switch\w*|changeover|seasonal|stor(age|ed)|valves?|sensors?|chains?|spare|shine|inflat\w*|air|sealant|tread|disposal|fix\w*|discount tire|canadian tire|(aus)?(ge)?wucht\w*|ein(ge)?lager\w*|um(ge)?steck\w*|repar\w*|(ge)?flick\w*|aufgezogen|gewechselt|wechsel|rodizio|rotacion|pression?)\b/,
     // Putting on the other season's set is not a replacement.
-    decoys:
+    falsePositives:
       /(?<!\b(new|neue|neuer|bought|\d) )\b((winter|summer|snow) t[iy]res?|(sommer|winter)reifen)\b(?! (neu|gekauft|bought|purchased))/g,
   },
   battery: {
@@ -53,13 +53,14 @@ const VOCABULARIES: Record<StandardItemKey, ItemVocabulary> = {
   },
   coolant: {
     name: /\b(coolant|anti ?freeze|radiator (flush\w*|fluid)|cooling system (flush|service)|ku(e)?hl(mittel|flu(e)?ssigkeit|wasser|erfrostschutz)(wechsel|tausch)?|refrigerante)\b|антифриз/,
-    decoys:
+    falsePositives:
       /\bcoolant (hoses?|pipes?|leaks?|leaking|sensor|temp\w*|tank|reservoir|pump|cap|level|flange|light|expansion)\b/g,
     exclusions: /\b(washer|screenwash|windshield|windscreen)\b/,
   },
   spark_plugs: {
     name: /\b((spark|glow) ?plugs?|(zu(e)?nd|glu(e)?h)kerzen?(wechsel)?|velas?|bujias?|bougies?)\b|^(new )?plugs$|свеч[иа]/,
-    decoys: /\b(spark|glow) ?plug (wires?|leads?|cables?|boots?|tubes?|socket|relay|gaskets?)\b/g,
+    falsePositives:
+      /\b(spark|glow) ?plug (wires?|leads?|cables?|boots?|tubes?|socket|relay|gaskets?)\b/g,
   },
 };
 
@@ -116,12 +117,12 @@ function listRenewalClauses(description: string): string[] {
 export function findRenewedItems(description: string): StandardItemKey[] {
   const clauses = listRenewalClauses(description);
   return STANDARD_ITEM_KEYS.filter((itemKey) => {
-    const { name, decoys, exclusions } = VOCABULARIES[itemKey];
+    const { name, falsePositives, exclusions } = VOCABULARIES[itemKey];
     return clauses.some(
       (clause) =>
         name.test(clause) &&
         !exclusions?.test(clause) &&
-        (decoys === undefined || name.test(clause.replace(decoys, ' '))),
+        (falsePositives === undefined || name.test(clause.replace(falsePositives, ' '))),
     );
   });
 }

@@ -37,22 +37,22 @@ export function inferDateOrder(
     (order) => order !== undefined && bestOrders.includes(order),
   );
 
-  const isRival = (order: DateOrder): boolean =>
+  const isAlternative = (order: DateOrder): boolean =>
     bestOrders.includes(order)
       ? value !== impliedOrder
       : // The file mixes both orders, so one group of rows is misread or skipped either way.
         order !== 'yearFirst' && dates.some(([, date]) => date[value] === null && date[order]);
-  const rivals = DATE_ORDERS.filter((order) => order !== value && isRival(order));
+  const alternatives = DATE_ORDERS.filter((order) => order !== value && isAlternative(order));
   const differingDates = dates.filter(([, date]) =>
-    rivals.some((order) => date[order] !== date[value]),
+    alternatives.some((order) => date[order] !== date[value]),
   );
   const example =
-    differingDates.find(([, date]) => [value, ...rivals].every((order) => date[order])) ??
+    differingDates.find(([, date]) => [value, ...alternatives].every((order) => date[order])) ??
     differingDates[0];
 
   return {
     value,
-    ambiguity: example ? { options: [value, ...rivals], example: example[0] } : null,
+    ambiguity: example ? { options: [value, ...alternatives], example: example[0] } : null,
   };
 }
 
