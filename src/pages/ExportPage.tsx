@@ -22,6 +22,7 @@ export function ExportPage(): ReactElement {
               message={t('export.empty.message')}
               action={{
                 label: t('export.empty.action'),
+                icon: 'add',
                 onPress: () => router.push('/vehicles/new'),
               }}
             />

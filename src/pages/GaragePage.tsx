@@ -1,35 +1,22 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyGarage } from '@/components/garage/EmptyGarage';
 import { VehicleList } from '@/components/garage/VehicleList';
 import { StaleOdometerPrompt } from '@/components/health/StaleOdometerPrompt';
+import { useAddRecordAction } from '@/components/record/useAddRecordAction';
 import { NotificationBell } from '@/components/reminders/NotificationBell';
 import { RestoreBoundary } from '@/components/sync/RestoreBoundary';
 import { SyncNotice } from '@/components/sync/SyncNotice';
-import { type Action, IconButton, QueryBoundary, Screen } from '@/components/ui';
-import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
+import { IconButton, QueryBoundary, Screen } from '@/components/ui';
 import { useVehicleHealthSummaries } from '@/hooks/health/useVehicleHealth';
-
-function openRecordForm(vehicleId: string): void {
-  router.push({ pathname: '/records/new', params: { vehicleId } });
-}
 
 export function GaragePage(): ReactElement {
   const { t } = useTranslation();
   const query = useVehicleHealthSummaries();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const vehicles = query.data?.map((summary) => summary.vehicle) ?? [];
-  const ownedVehicles = vehicles.filter((vehicle) => vehicle.soldDate === null);
-  const [firstVehicle] = ownedVehicles;
-
-  const addRecordAction: Action | undefined = firstVehicle && {
-    label: t('record.add'),
-    icon: 'add',
-    onPress: () =>
-      ownedVehicles.length === 1 ? openRecordForm(firstVehicle.id) : setIsPickerVisible(true),
-  };
+  const { addRecordAction, vehiclePicker } = useAddRecordAction(vehicles);
 
   return (
     <Screen
@@ -75,13 +62,7 @@ export function GaragePage(): ReactElement {
           )
         }
       </QueryBoundary>
-      <VehiclePickerSheet
-        isVisible={isPickerVisible}
-        title={t('garage.chooseVehicle')}
-        vehicles={ownedVehicles}
-        onSelect={openRecordForm}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {vehiclePicker}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { HistoryFilters } from '@/components/history/HistoryFilters';
 import { HistoryList } from '@/components/history/HistoryList';
-import { EmptyState, ErrorState, LoadingState, Screen, type Action } from '@/components/ui';
+import { useAddRecordAction } from '@/components/record/useAddRecordAction';
+import { EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useHistoryPages, useHistorySummary } from '@/hooks/records/useHistory';
 import { EMPTY_SELECTION, useHistoryFilter } from '@/hooks/records/useHistoryFilter';
 import { useSetting } from '@/hooks/useSetting';
@@ -23,6 +24,7 @@ export function HistoryPage(): ReactElement {
   const { selection, updateSelection, filter, isFiltered } = useHistoryFilter(vehicleId);
   const { query: pagesQuery, ...paging } = useHistoryPages(filter);
   const summaryQuery = useHistorySummary(filter, vehicle?.unit ?? defaultUnit);
+  const { addRecordAction, vehiclePicker } = useAddRecordAction(vehicles ?? [], vehicleId);
   if (vehicleId !== undefined && vehicles && !vehicle) return <NotFoundPage />;
 
   const pages = pagesQuery.data?.pages;
@@ -31,11 +33,6 @@ export function HistoryPage(): ReactElement {
   // While a changed filter loads, `pages` is the result of the previous one.
   const isLogEmpty =
     pagesQuery.isSuccess && !pagesQuery.isPlaceholderData && !hasRecords && !isFiltered;
-  const addRecord: Action | undefined = vehicle && {
-    label: t('record.add'),
-    icon: 'add',
-    onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
-  };
 
   function renderPlaceholder(): ReactElement {
     if (hasError) {
@@ -49,7 +46,7 @@ export function HistoryPage(): ReactElement {
         icon="receipt-outline"
         title={t('history.empty.title')}
         message={t('history.empty.message')}
-        action={addRecord}
+        action={addRecordAction}
       />
     ) : (
       <EmptyState
@@ -70,7 +67,7 @@ export function HistoryPage(): ReactElement {
       title={t('history.title')}
       subtitle={vehicleId === undefined ? t('history.allVehicles') : vehicle?.name}
       isScrollable={false}
-      floatingAction={hasRecords ? addRecord : undefined}
+      floatingAction={hasRecords ? addRecordAction : undefined}
     >
       {!isLogEmpty && <HistoryFilters selection={selection} onChange={updateSelection} />}
       {pages && hasRecords && !hasError ? (
@@ -80,6 +77,7 @@ export function HistoryPage(): ReactElement {
           {renderPlaceholder()}
         </ScrollView>
       )}
+      {vehiclePicker}
     </Screen>
   );
 }

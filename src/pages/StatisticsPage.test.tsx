@@ -150,6 +150,18 @@ it('invites a first record when there is none', async () => {
   expect(screen.getByRole('button', { name: 'Add record' })).toBeOnTheScreen();
 });
 
+it('asks which vehicle the first record is for when it covers all vehicles', async () => {
+  const app = await startTestApp();
+  await seedVehicle(app.database, { name: 'Daily Civic' });
+  const van = await seedVehicle(app.database, { name: 'Work van' });
+  const router = await app.render('/statistics');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add record' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Work van/ }));
+
+  expect(router.getPathnameWithParams()).toBe(`/records/new?vehicleId=${van.id}`);
+});
+
 it('shows the not-found page for an unknown vehicle', async () => {
   await (await startTestApp()).render('/vehicles/unknown/statistics');
 

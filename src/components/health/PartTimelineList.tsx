@@ -59,6 +59,7 @@ export function PartTimelineList({ summary }: { summary: VehicleHealthSummary })
         message={t('health.parts.emptyMessage')}
         action={{
           label: t('record.add'),
+          icon: 'add',
           onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
         }}
       />
@@ -82,7 +83,7 @@ export function PartTimelineList({ summary }: { summary: VehicleHealthSummary })
           keyboardDismissMode="on-drag"
           automaticallyAdjustKeyboardInsets
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={padding}
+          contentContainerStyle={[styles.content, padding]}
           onEndReached={loadMore}
           ListHeaderComponent={
             <View style={styles.header}>
@@ -116,5 +117,6 @@ export function PartTimelineList({ summary }: { summary: VehicleHealthSummary })
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   header: { gap: spacing.md },
 });

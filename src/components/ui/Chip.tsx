@@ -45,7 +45,7 @@ export function Chip({
         ]}
       >
         {leadingIcon && <Icon name={leadingIcon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {hasMenu && <Icon name="chevron-down" size={14} tone={tone} />}

@@ -23,6 +23,7 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   headline: 1.5,
   title: 1.6,
+  heading: 1.8,
 };
 
 export function Text({

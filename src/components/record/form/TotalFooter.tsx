@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountField } from '@/components/form/AmountField';
-import { Field, Text, Touchable } from '@/components/ui';
+import { Field, Text, Touchable, useIsTextLarge } from '@/components/ui';
 import { previewAmount, previewCalculatedTotal } from '@/hooks/records/recordFormValues';
 import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -19,6 +19,7 @@ interface TotalFooterProps extends Pick<RecordSectionProps, 'form'> {
 export function TotalFooter({ form: { control }, children }: TotalFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmountInput, formatMoney } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const [isFocused, setIsFocused] = useState(false);
   const [parts, labor, total] = useWatch({ control, name: ['parts', 'labor', 'total'] });
   const error = useFormState({ control, name: 'total' }).errors.total?.message;
@@ -40,7 +41,7 @@ export function TotalFooter({ form: { control }, children }: TotalFooterProps): 
             placeholder={formatAmountInput(calculatedMinor)}
             error={undefined}
             aria-invalid={error !== undefined}
-            style={styles.totalField}
+            style={isTextLarge ? styles.fullWidthField : styles.totalField}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />
@@ -67,6 +68,7 @@ const COLUMN_WIDTH = 130;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md },
   totalField: { flexGrow: 1, flexBasis: COLUMN_WIDTH },
+  fullWidthField: { width: '100%' },
   totalButton: {
     flexGrow: 1,
     minWidth: COLUMN_WIDTH,

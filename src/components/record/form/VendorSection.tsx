@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/form/FormTextField';
+import { useIsTextLarge } from '@/components/ui';
 import type { RecordSectionProps } from '@/hooks/records/useRecordForm';
 import { spacing } from '@/theme';
 
@@ -17,10 +18,11 @@ interface VendorSectionProps extends RecordSectionProps {
 export function VendorSection({ form, session, trailing }: VendorSectionProps): ReactElement {
   const { t } = useTranslation();
   const vendor = useWatch({ control: form.control, name: 'vendor' });
+  const isTextLarge = useIsTextLarge();
   return (
     <View>
       <View style={styles.row}>
-        <View style={styles.vendor}>
+        <View style={[styles.vendor, isTextLarge && styles.fullWidthVendor]}>
           <FormTextField
             control={form.control}
             name="vendor"
@@ -44,4 +46,5 @@ export function VendorSection({ form, session, trailing }: VendorSectionProps): 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   vendor: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  fullWidthVendor: { flexBasis: '100%' },
 });

@@ -6,7 +6,7 @@ export const paywall: Translation<'paywall'> = {
   subscription: 'Abo',
   headline: { start: 'Finde heraus, ob sich ', accent: 'Reparieren noch lohnt' },
   freeFeatures:
-    'Serviceheft, Erinnerungen, Backup und Export bleiben kostenlos. Endet PRO, behältst du alle Daten.',
+    'Serviceheft, Erinnerungen, Sicherung und Export bleiben kostenlos. Endet PRO, behältst du alle Daten.',
   benefits: {
     repairWorth: { title: 'Behalten oder ersetzen', description: 'Ein Urteil mit Rechenweg' },
     trends: { title: 'Kostentrends', description: 'Deine Ausgaben über die Jahre' },

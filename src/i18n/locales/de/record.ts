@@ -37,7 +37,7 @@ export const record: Translation<'record'> = {
     totalTooLarge: 'Teile und Arbeit ergeben mehr, als ein Eintrag fassen kann',
     useCalculatedTotal: 'Berechnete Summe verwenden',
     totalOverridden: 'Teile und Arbeit ergeben {{amount}}',
-    vendorPlaceholder: 'Werkstatt, Händler oder Laden',
+    vendorPlaceholder: 'Name des Betriebs',
     useSuggestion: '{{suggestion}} übernehmen',
     save: 'Speichern',
     saveAndAddAnother: 'Speichern und weiteren anlegen',

@@ -22,7 +22,7 @@ export const account = {
   },
   sessions: {
     title: 'Signed-in phones',
-    hint: 'Signing out a phone cuts it off from your backup. The log already on it stays there, behind the sign-in screen once that phone goes online.',
+    hint: 'A signed-out phone loses access to your backup. It keeps its copy of the log, but asks to sign in once it goes online.',
     unnamed: 'Unnamed phone',
     current: 'This phone',
     lastUsed: 'Last active {{date}}',

@@ -92,7 +92,7 @@ export const health = {
       interval: 'No interval set',
     },
     missingMessage: {
-      service: 'A month is enough. From then on you get a status and reminders.',
+      service: 'The month is all it takes. From then on you get a status and reminders.',
       service_odometer:
         'The last service has no odometer reading, so the distance since then is unknown.',
       interval:
@@ -143,7 +143,7 @@ export const health = {
     allHint: 'Use the schedule of another vehicle',
     confirmTitle: 'Copy from {{name}}?',
     confirmMessage:
-      'This replaces the intervals of {{name}} and adds the own items that it lacks. Your records stay as they are. “From my manual” carries over only between vehicles of the same model.',
+      'This replaces the intervals of {{name}} and adds any of your own items that it lacks. Your records stay as they are. “From my manual” carries over only between vehicles of the same model.',
     confirm: 'Replace intervals',
     done: 'Intervals copied',
   },
@@ -178,7 +178,7 @@ export const health = {
     boughtNewHint: 'All open items are still original',
     action: { last_done: 'Last done…', original: 'Still original' },
     question: {
-      last_done: 'When was this last done? A month is enough.',
+      last_done: 'When was this last done? Pick the month.',
       original: 'When was the vehicle new?',
       bought_new: 'When did you get the vehicle?',
     },
@@ -192,7 +192,7 @@ export const health = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
     odometer: 'Odometer at that time',
-    odometerHint: 'Roughly is fine. It is needed to count the distance.',
+    odometerHint: 'A rough figure is fine. Distance is counted from it.',
     useEstimate: 'Use estimate: {{distance}}',
   },
   timeline: {

@@ -34,7 +34,7 @@ export const record = {
     totalTooLarge: 'Parts and labor add up to more than a record can hold',
     useCalculatedTotal: 'Use calculated total',
     totalOverridden: 'Parts and labor come to {{amount}}',
-    vendorPlaceholder: 'Garage, dealer or shop',
+    vendorPlaceholder: 'Shop or dealer',
     useSuggestion: 'Use {{suggestion}}',
     save: 'Save record',
     saveAndAddAnother: 'Save and add another',
