@@ -1,13 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules, which Babel must transform for Jest. */
-const ES_MODULE_PACKAGES = [
-  '@exodus/bytes',
-  '@shopify/flash-list',
-  'd3-',
-  'internmap',
-  'uuid',
-];
+const ES_MODULE_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', 'd3-', 'internmap', 'uuid'];
 
 const [presetPackagePattern, ...otherPresetPatterns] = transformIgnorePatterns;
 
