@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
-export function openRecordForm(vehicleId: string | undefined): void {
+export function openRecordForm(vehicleId: string): void {
   router.push({ pathname: '/records/new', params: { vehicleId } });
 }

@@ -1,11 +1,12 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui';
 import { VehiclePickerSheet } from '@/components/vehicle/VehiclePickerSheet';
-import { isOwned } from '@/domain/garage';
 import type { Vehicle } from '@/domain/model';
+import { isOwned } from '@/domain/vehicle';
+
+import { openRecordForm } from './recordNavigation';
 
 interface AddRecordAction {
   /** Undefined when there is no vehicle to add a record to. */
@@ -14,15 +15,11 @@ interface AddRecordAction {
   vehiclePicker: ReactElement;
 }
 
-function openRecordForm(vehicleId: string): void {
-  router.push({ pathname: '/records/new', params: { vehicleId } });
-}
-
 /** Opens the record form for `vehicleId`, or else for one of the unsold `vehicles`. */
 export function useAddRecordAction(vehicles: Vehicle[], vehicleId?: string): AddRecordAction {
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const ownedVehicles = vehicles.filter((vehicle) => isOwned({ vehicle }));
+  const ownedVehicles = vehicles.filter(isOwned);
   const firstId = vehicleId ?? ownedVehicles[0]?.id;
   const hasChoice = vehicleId === undefined && ownedVehicles.length > 1;
 
