@@ -48,4 +48,5 @@ defineScene('error', {
   dataset: { vehicles: [], records: [], readings: [], currency: '???' },
   path: '/settings/currency',
   prepare: ({ page }) => pressButton(page, 'Show technical details'),
+  isErrorPage: true,
 });

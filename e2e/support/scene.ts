@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { DevState } from '../../dev/controls/devState';
 import type { Dataset } from '../../dev/datasets/dataset';
@@ -30,6 +30,8 @@ interface Scene {
   path?: string;
   /** Runs once, in English and the dark theme. */
   prepare?(context: SceneContext): Promise<unknown>;
+  /** Without this, the scene fails if it ends on the error page. */
+  isErrorPage?: boolean;
 }
 
 const test = previewTest.extend<{ server: StandInServer }>({
@@ -51,6 +53,9 @@ export function defineScene(name: string, scene: Scene): void {
     await waitForStableLayout(page);
     if (scene.path) await app.navigate(scene.path);
     await scene.prepare?.({ app, page, server });
+    await waitForStableLayout(page);
+    const errorHeading = page.getByRole('heading', { name: 'Something went wrong' });
+    await expect(errorHeading).toHaveCount(scene.isErrorPage ? 1 : 0);
 
     if (testInfo.project.name === 'screenshots') {
       await captureVariants(app, name);

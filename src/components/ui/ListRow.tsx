@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   fullWidthLabels: { flexBasis: '100%' },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  subtitle: { flexShrink: 1 },
+  subtitle: { flexShrink: 1, minWidth: 0 },
   value: { maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
+import { CONTROL_HEIGHT, radius, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   segment: {
     flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
