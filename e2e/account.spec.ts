@@ -76,7 +76,7 @@ test('contact details reach a second phone', async ({ page, app, secondApp }) =>
   await expect(secondApp.page.getByText('Ohio')).toBeVisible();
 });
 
-test('a deleted account leaves nothing to come back to', async ({ page, app, server }) => {
+test('a deleted account has no data after a new sign-in', async ({ page, app, server }) => {
   const email = await app.signIn();
   await app.loadDataset('sample');
 

@@ -12,10 +12,7 @@ async function tapAtFraction(chart: Locator, fraction: number): Promise<void> {
   await chart.click({ position: { x: width * fraction, y: 60 } });
 }
 
-test('acceptance 9: the paywall gives way to the charts after a purchase', async ({
-  app,
-  page,
-}) => {
+test('acceptance 9: the charts replace the paywall after a purchase', async ({ app, page }) => {
   const chart = page.getByRole('slider', { name: 'Cumulative cost' });
   const purchaseButton = page.getByRole('button', { name: /Get PRO/ });
   await app.signIn();

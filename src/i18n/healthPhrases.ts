@@ -41,6 +41,8 @@ export interface HealthPhrases {
   describeLifespan(lifespan: Lifespan, unit: DistanceUnit): string;
   /** `3 of 8 known`; null when the score covers every item or none. */
   describeKnownCount(score: HealthScore): string | null;
+  /** `Not enough data` without a score, and otherwise like `describeKnownCount`. */
+  getScoreCaption(score: HealthScore): string | null;
   /** `Health score 80 of 100, 7 of 8 known`, `Not enough data` */
   describeScore(score: HealthScore): string;
 }
@@ -149,6 +151,11 @@ export function createHealthPhrases(t: TFunction, formatter: Formatter): HealthP
       const time = formatDuration(getApproximateDuration(days));
       return distance === null ? time : `${formatter.formatDistance(distance, unit)} · ${time}`;
     },
+
+    getScoreCaption: (healthScore) =>
+      healthScore.score === null
+        ? t('health.score.notEnoughData')
+        : describeKnownCount(healthScore),
 
     describeScore(healthScore) {
       if (healthScore.score === null) return t('health.score.notEnoughData');

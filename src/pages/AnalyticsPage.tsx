@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AnalyticsContent } from '@/components/analytics/AnalyticsContent';
 import { ProBadge } from '@/components/billing/ProBadge';
 import { ProGate } from '@/components/billing/ProGate';
-import { QueryBoundary, Screen } from '@/components/ui';
 import { useAnalytics } from '@/hooks/analytics/useAnalyticsQueries';
 
-import { NotFoundPage } from './NotFoundPage';
+import { VehicleScreen } from './VehicleScreen';
 
 export function AnalyticsPage(): ReactElement {
   const { t } = useTranslation();
@@ -23,13 +22,10 @@ function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation();
   const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
   const query = useAnalytics(vehicleId);
-  if (query.data === null) return <NotFoundPage />;
 
   return (
-    <Screen title={t('analytics.title')} badge={<ProBadge />} subtitle={query.data?.vehicle.name}>
-      <QueryBoundary query={query}>
-        {(analytics) => analytics && <AnalyticsContent analytics={analytics} />}
-      </QueryBoundary>
-    </Screen>
+    <VehicleScreen title={t('analytics.title')} badge={<ProBadge />} query={query}>
+      {(analytics) => <AnalyticsContent analytics={analytics} />}
+    </VehicleScreen>
   );
 }

@@ -21,7 +21,7 @@ export function EditVehiclePage(): ReactElement {
   if (query.data === null) return <NotFoundPage />;
   return (
     <FormScreen title={t('vehicle.form.editTitle')}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      <QueryBoundary query={query} />
     </FormScreen>
   );
 }

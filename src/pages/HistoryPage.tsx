@@ -65,7 +65,7 @@ export function HistoryPage(): ReactElement {
   return (
     <Screen
       title={t('history.title')}
-      subtitle={vehicleId === undefined ? t('history.allVehicles') : vehicle?.name}
+      subtitle={vehicleId === undefined ? t('vehicle.all') : vehicle?.name}
       isScrollable={false}
       floatingAction={hasRecords ? addRecordAction : undefined}
     >

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { ArchiveImport } from '@/components/export/ArchiveImport';
+import { ArchiveImport } from '@/components/import/ArchiveImport';
 import { FileImport } from '@/components/import/FileImport';
 import { ImportResult } from '@/components/import/ImportResult';
 import { ImportStart } from '@/components/import/ImportStart';

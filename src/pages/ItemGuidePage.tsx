@@ -29,7 +29,7 @@ export function ItemGuidePage(): ReactElement {
   if (summary === undefined || query.isError || deletion.isSuccess) {
     return (
       <Screen title={t('health.page.title')}>
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+        <QueryBoundary query={query} />
       </Screen>
     );
   }

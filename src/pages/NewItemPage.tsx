@@ -16,7 +16,7 @@ export function NewItemPage(): ReactElement {
 
   return (
     <Screen leading="close" title={t('health.custom.newTitle')}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      <QueryBoundary query={query} />
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ describe('the prefilled odometer', () => {
     expect(await listRecords()).toMatchObject([{ odometer: 240_500 }]);
   });
 
-  it('gives way to an estimate for a past date', async () => {
+  it('can be replaced by an estimate for a past date', async () => {
     await fillField('Date', '10/18/2026');
     await pressControl(/Use estimate: 240,250\skm/);
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordFormScreen } from '@/components/record/form/RecordFormScreen';
-import { ErrorState, FormScreen, LoadingState } from '@/components/ui';
+import { FormScreen, QueryBoundary } from '@/components/ui';
 import { useRecordFormSession } from '@/hooks/records/useRecordFormSession';
 
 import { NotFoundPage } from './NotFoundPage';
@@ -26,7 +26,7 @@ export function RecordFormPage(): ReactElement {
   if (session === undefined) {
     return (
       <FormScreen title={title}>
-        {query.isError ? <ErrorState onRetry={() => query.refetch()} /> : <LoadingState />}
+        <QueryBoundary query={query} />
       </FormScreen>
     );
   }

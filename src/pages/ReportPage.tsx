@@ -16,7 +16,7 @@ export function ReportPage(): ReactElement {
 
   return (
     <Screen title={t('export.report.title')}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      <QueryBoundary query={query} />
     </Screen>
   );
 }

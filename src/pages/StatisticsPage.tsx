@@ -22,7 +22,7 @@ export function StatisticsPage(): ReactElement {
   if (query.data) return <StatisticsScreen vehicles={query.data} />;
   return (
     <Screen title={t('statistics.title')}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      <QueryBoundary query={query} />
     </Screen>
   );
 }

@@ -7,24 +7,21 @@ import { HealthScoreCard } from '@/components/health/HealthScoreCard';
 import { ScheduleCopyRow } from '@/components/health/ScheduleCopyRow';
 import { SetupInvitationRow } from '@/components/health/SetupInvitationRow';
 import { StaleOdometerPrompt } from '@/components/health/StaleOdometerPrompt';
-import { ListGroup, ListRow, QueryBoundary, Screen, Text } from '@/components/ui';
+import { ListGroup, ListRow, Text } from '@/components/ui';
 import type { VehicleHealthSummary } from '@/db/health/healthQueries';
 import { listSetupItems } from '@/domain/vehicleHealth';
 import { useVehicleHealthSummary } from '@/hooks/health/useVehicleHealth';
 
-import { NotFoundPage } from './NotFoundPage';
+import { VehicleScreen } from './VehicleScreen';
 
 export function VehicleHealthPage(): ReactElement {
   const { t } = useTranslation();
   const query = useVehicleHealthSummary(useLocalSearchParams<{ vehicleId: string }>().vehicleId);
-  if (query.data === null) return <NotFoundPage />;
 
   return (
-    <Screen title={t('health.page.title')} subtitle={query.data?.vehicle.name}>
-      <QueryBoundary query={query}>
-        {(summary) => summary && <VehicleHealthContent summary={summary} />}
-      </QueryBoundary>
-    </Screen>
+    <VehicleScreen title={t('health.page.title')} query={query}>
+      {(summary) => <VehicleHealthContent summary={summary} />}
+    </VehicleScreen>
   );
 }
 

@@ -6,8 +6,15 @@ import { View } from 'react-native';
 import { getItemIcon } from '@/components/health/healthAppearance';
 import { openHistory } from '@/components/history/historyNavigation';
 import { RecordRow } from '@/components/record/RecordRow';
-import { TruncatedList } from '@/components/statistics/TruncatedList';
-import { Icon, ListGroup, ListRow, QueryBoundary, Section, type IconName } from '@/components/ui';
+import {
+  Icon,
+  ListGroup,
+  ListRow,
+  QueryBoundary,
+  Section,
+  type IconName,
+  TruncatedList,
+} from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import {
   getIssueFilter,

@@ -21,7 +21,7 @@ export function ProGate({ title, children }: ProGateProps): ReactElement {
   if (entitlement.data) return entitlement.data.isPro ? <>{children}</> : <Paywall />;
   return (
     <Screen title={title}>
-      <QueryBoundary query={entitlement}>{() => null}</QueryBoundary>
+      <QueryBoundary query={entitlement} />
     </Screen>
   );
 }

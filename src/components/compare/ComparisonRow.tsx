@@ -29,17 +29,11 @@ export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): 
   const { vehicle, distance, health, figures } = ranked.entry;
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const { describeKnownCount } = useHealthPhrases();
+  const { getScoreCaption } = useHealthPhrases();
   const { getLabel, formatValue } = useFigureText(unit);
-  const isSold = !isOwned(vehicle);
   const distanceText = formatDistance(distance, unit);
 
-  function getScoreCaption(): string | null {
-    if (isSold) return t('analytics.compare.sold');
-    return health.score === null ? t('health.score.notEnoughData') : describeKnownCount(health);
-  }
-
-  const scoreCaption = getScoreCaption();
+  const scoreCaption = isOwned(vehicle) ? getScoreCaption(health) : t('analytics.compare.sold');
   const cells = COMPARISON_FIGURES.map((figure) => ({
     figure,
     text: formatValue(figure, figures[figure]),

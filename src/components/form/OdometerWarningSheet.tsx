@@ -10,8 +10,6 @@ interface OdometerWarningSheetProps {
   /** The sheet is visible while there is a warning. */
   warning: OdometerWarning | null;
   unit: DistanceUnit;
-  /** Names the vehicle, on a screen with several. */
-  vehicleName?: string;
   onConfirm: () => void;
   onClose: () => void;
 }
@@ -19,7 +17,6 @@ interface OdometerWarningSheetProps {
 export function OdometerWarningSheet({
   warning,
   unit,
-  vehicleName,
   ...callbacks
 }: OdometerWarningSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +35,7 @@ export function OdometerWarningSheet({
   return (
     <ConfirmSheet
       isVisible={warning !== null}
-      title={vehicleName ? `${vehicleName}: ${title}` : title}
+      title={title}
       message={message}
       confirmLabel={t('validation.odometerWarning.confirm')}
       cancelLabel={t('validation.odometerWarning.cancel')}

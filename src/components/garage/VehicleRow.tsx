@@ -20,13 +20,12 @@ export const VehicleRow = memo(function VehicleRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatMoney, formatRate } = useFormatter();
-  const { describeKnownCount } = useHealthPhrases();
+  const { getScoreCaption } = useHealthPhrases();
   const { vehicle, health, currentOdometer, totalSpendMinor } = summary;
   const { unit, soldDate } = vehicle;
   const rate = calculateVehicleRate(summary);
   const details = [vehicle.plate, formatDistance(currentOdometer, unit)].filter(Boolean);
-  const scoreCaption =
-    health.score === null ? t('health.score.notEnoughData') : describeKnownCount(health);
+  const scoreCaption = getScoreCaption(health);
 
   return (
     <ListItem onPress={() => router.push(`/vehicles/${vehicle.id}`)}>

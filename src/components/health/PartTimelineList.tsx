@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openRecordForm } from '@/components/record/recordNavigation';
 import {
   EmptyState,
   getRowPosition,
@@ -60,7 +60,7 @@ export function PartTimelineList({ summary }: { summary: VehicleHealthSummary })
         action={{
           label: t('record.add'),
           icon: 'add',
-          onPress: () => router.push({ pathname: '/records/new', params: { vehicleId } }),
+          onPress: () => openRecordForm(vehicleId),
         }}
       />
     ) : (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -33,7 +32,6 @@ export function ScoreRing({
   size = 'small',
   isCaptionHidden = false,
 }: ScoreRingProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const phrases = useHealthPhrases();
   const { score, scoreTone } = health;
@@ -42,8 +40,7 @@ export function ScoreRing({
   const circleProps = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth };
   const ScoreArc = size === 'compact' ? StaticScoreArc : AnimatedScoreArc;
   const { foreground, tint } = getToneColors(colors, STATUS_TONES[scoreTone]);
-  const caption =
-    score === null ? t('health.score.notEnoughData') : phrases.describeKnownCount(health);
+  const caption = phrases.getScoreCaption(health);
 
   return (
     <View accessible role="img" aria-label={phrases.describeScore(health)} style={styles.container}>

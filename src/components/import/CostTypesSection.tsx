@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
-import { ListGroup, OptionRow, Section } from '@/components/ui';
+import { ChoiceRow, ListGroup, OptionRow, PagedRows, Section } from '@/components/ui';
 import { RECORD_CATEGORIES } from '@/domain/model';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CostTypeSummary } from '@/services/import/plan/planTypes';
 
 import type { ChoiceProps } from './choiceProps';
-import { PagedRows } from './PagedRows';
 
 export function CostTypesSection({ plan, choices, onChange }: ChoiceProps): ReactElement | null {
   const { t } = useTranslation();

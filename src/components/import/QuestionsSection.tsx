@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListGroup, ListRow, OptionRow, Section } from '@/components/ui';
+import { ListGroup, ListRow, OptionRow, PagedRows, Section } from '@/components/ui';
 import { useQuestionText } from '@/hooks/import/useQuestionText';
 import type { Ambiguity } from '@/services/import/plan/planTypes';
 
 import type { ChoiceProps } from './choiceProps';
-import { PagedRows } from './PagedRows';
 
 export function countOpenQuestions({ plan, choices }: Omit<ChoiceProps, 'onChange'>): number {
   return plan.ambiguities.filter(({ kind }) => choices[kind] === undefined).length;

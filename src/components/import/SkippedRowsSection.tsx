@@ -2,12 +2,10 @@ import { groupBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, ListGroup, ListRow, Section } from '@/components/ui';
+import { BottomSheet, ListGroup, ListRow, PagedRows, Section } from '@/components/ui';
 import { useImportPhrases } from '@/hooks/import/useImportPhrases';
 import type { SkippedRow, SkipReason } from '@/services/import/plan/planTypes';
 import { truncateText } from '@/services/import/text/truncateText';
-
-import { PagedRows } from './PagedRows';
 
 const MAX_TEXT_LENGTH = 100;
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/ui';
+import { PagedRows, Section } from '@/components/ui';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';
 import { SKIP_VEHICLE } from '@/services/import/plan/planTypes';
 
 import type { ChoiceProps } from './choiceProps';
-import { PagedRows } from './PagedRows';
 import { VehiclePlanCard } from './VehiclePlanCard';
 
 export function VehiclesSection({ plan, choices, onChange }: ChoiceProps): ReactElement | null {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Text } from '@/components/ui';
+import { ListGroup, ListRow, PagedRows, Text } from '@/components/ui';
 
 import { ImportStep } from './ImportStep';
-import { PagedRows } from './PagedRows';
 
 interface ZipEntryStepProps {
   entryNames: string[];

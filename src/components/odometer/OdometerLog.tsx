@@ -32,7 +32,7 @@ export function OdometerLog({ summary }: { summary: VehicleSummary }): ReactElem
   const { formatDate, formatDistance } = useFormatter();
   const padding = useContentPadding();
   const { query, loadMore } = useReadings(vehicle.id);
-  const readings = query.data ?? [];
+  const readings = query.data?.rows ?? [];
   const [editedReading, setEditedReading] = useState<Stored<OdometerReading> | null>(null);
   const closeEditor = (): void => setEditedReading(null);
 

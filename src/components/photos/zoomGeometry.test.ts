@@ -15,7 +15,7 @@ it('fits tall and wide images into the viewport', () => {
   expect(fitIntoViewport(2, viewport)).toEqual({ width: 400, height: 200 });
 });
 
-it('keeps the point under the fingers still', () => {
+it('keeps the focal point fixed', () => {
   expect(scaleAround(NO_ZOOM, 2, { x: 100, y: -50 })).toEqual({ scale: 2, x: -100, y: 50 });
 });
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
-import { ListGroup, Section, SwitchRow } from '@/components/ui';
+import { ChoiceRow, ListGroup, Section, SwitchRow } from '@/components/ui';
 import { isOwned } from '@/domain/vehicle';
 import { useSetting } from '@/hooks/useSetting';
 import { useVehicles } from '@/hooks/vehicles/useVehicles';

@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Section } from '@/components/ui';
+import { ChoiceRow, ListGroup, ListRow, Section } from '@/components/ui';
 import { DISTANCE_UNITS } from '@/domain/model';
 import { useCurrency } from '@/hooks/useCurrency';
 import { useSetting } from '@/hooks/useSetting';
 import { LANGUAGES } from '@/i18n/i18n';
-
-import { ChoiceRow } from './ChoiceRow';
 
 export function PreferencesSection(): ReactElement {
   const { t } = useTranslation();

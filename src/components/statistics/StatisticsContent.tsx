@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { openHistory } from '@/components/history/historyNavigation';
 import { PeriodPicker } from '@/components/period/PeriodPicker';
-import { Card, EmptyState, Section, Stat, StatRow, Text } from '@/components/ui';
+import { Card, EmptyState, Section, Stat, StatRow, Text, TruncatedList } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Statistics } from '@/db/analytics/statistics';
 import type { RecordCategory } from '@/domain/model';
@@ -16,7 +16,6 @@ import { spacing } from '@/theme';
 import { NoSpendState } from './NoSpendState';
 import { ShareRow } from './ShareRow';
 import { SpendChart } from './SpendChart';
-import { TruncatedList } from './TruncatedList';
 
 interface StatisticsContentProps {
   statistics: Statistics;

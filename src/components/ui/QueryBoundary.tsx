@@ -8,7 +8,8 @@ interface QueryBoundaryProps<Data> {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
   errorMessage?: string;
   isCompact?: boolean;
-  children: (data: Data) => ReactNode;
+  /** Omitted by a screen that is replaced as a whole once its data has loaded. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** A failed refetch also shows the error, because the cached data may predate a write. */
@@ -23,5 +24,5 @@ export function QueryBoundary<Data>({
       <ErrorState message={errorMessage} isCompact={isCompact} onRetry={() => query.refetch()} />
     );
   }
-  return query.data === undefined ? <LoadingState /> : children(query.data);
+  return query.data === undefined ? <LoadingState /> : children?.(query.data);
 }

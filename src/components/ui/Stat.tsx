@@ -17,7 +17,6 @@ interface StatProps {
   /** `lead` is a screen's one main figure. */
   size?: keyof typeof valueVariants;
   tone?: Tone;
-  align?: 'center' | 'right';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,20 +26,19 @@ export function Stat({
   caption,
   size = 'regular',
   tone,
-  align,
   style,
 }: StatProps): ReactElement {
   const valueSize = size === 'lead' && value.length > MAX_LEAD_VALUE_LENGTH ? 'large' : size;
   return (
     <View accessible style={[styles.stat, style]}>
-      <Text variant={size === 'regular' ? 'caption' : 'secondary'} tone="subtle" align={align}>
+      <Text variant={size === 'regular' ? 'caption' : 'secondary'} tone="subtle">
         {label}
       </Text>
-      <Text variant={valueVariants[valueSize]} tone={tone} align={align}>
+      <Text variant={valueVariants[valueSize]} tone={tone}>
         {value}
       </Text>
       {caption ? (
-        <Text variant="caption" tone="subtle" align={align}>
+        <Text variant="caption" tone="subtle">
           {caption}
         </Text>
       ) : null}

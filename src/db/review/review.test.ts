@@ -198,7 +198,7 @@ describe('a rejected change', () => {
     expect((await exchangeOnce(database)).changes).toMatchObject([{ id: record.id }]);
   });
 
-  it('stands for the children that wait for it', async () => {
+  it('is listed in place of the children that wait for it', async () => {
     await seedVehicle(database);
 
     await exchangeOnce(database, {

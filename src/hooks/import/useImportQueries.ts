@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useCurrentDate } from '@/contexts/CurrentDateContext';
+import { openArchive } from '@/services/export/archive/openArchive';
+import { type ArchivePlan, planArchiveImport } from '@/services/export/archive/planArchiveImport';
 import type { PickedFile } from '@/services/import/filePicker';
 import type { ImportChoices, ImportContext, ImportPlan } from '@/services/import/plan/planTypes';
 import { planImport } from '@/services/import/planImport';
@@ -18,7 +20,7 @@ import { useFormatter } from '../useFormatter';
 import { useSetting } from '../useSetting';
 
 /** A result can hold 200,000 rows, so it is neither compared with the last one nor kept unused. */
-export const LARGE_RESULT_OPTIONS = {
+const LARGE_RESULT_OPTIONS = {
   gcTime: 0,
   staleTime: Infinity,
   structuralSharing: false,
@@ -62,5 +64,16 @@ export function useImportPlan(
     queryFn: ({ signal }) => planImport(source, { database, context, choices, signal }),
     meta: { topics: ['ledger'] },
     placeholderData: keepPreviousData,
+  });
+}
+
+/** Plans again when the log changes. `file` must stay the same while the component is mounted. */
+export function useArchivePlan(file: PickedFile): UseQueryResult<ArchivePlan> {
+  const { database } = useAccount();
+  return useQuery({
+    ...LARGE_RESULT_OPTIONS,
+    queryKey: ['archivePlan', useId()],
+    queryFn: async ({ signal }) => planArchiveImport(await openArchive(file), database, signal),
+    meta: { topics: ['ledger'] },
   });
 }

@@ -19,11 +19,11 @@ export type ReadingForm = UseFormReturn<{ value: string; date: string }, unknown
 /** `original` is the reading to edit, or null for a new one. */
 export function useReadingForm(vehicle: Vehicle, original: OdometerReading | null): ReadingForm {
   const { t } = useTranslation();
-  const fields = useFieldSchemas();
+  const schemas = useFieldSchemas();
   const formatter = useFormatter();
   const currentDate = useCurrentDate();
   const schema = z
-    .object({ value: fields.odometer, date: fields.pastDate })
+    .object({ value: schemas.odometer, date: schemas.pastDate })
     // An older reading may be a previous owner's. Today's would be saved without any effect.
     .refine(({ value, date }) => date < currentDate || value >= vehicle.purchaseOdometer, {
       path: ['value'],

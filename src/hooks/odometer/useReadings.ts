@@ -1,30 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
-
 import { listReadings } from '@/db/odometer/readingQueries';
 import type { Stored } from '@/db/syncedRows';
 import type { OdometerReading } from '@/domain/model';
 
-import { useDatabaseQuery } from '../useDatabaseQuery';
+import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
 const PAGE_SIZE = 50;
 
-interface Readings {
-  query: UseQueryResult<Stored<OdometerReading>[]>;
-  loadMore: () => void;
-}
-
-export function useReadings(vehicleId: string): Readings {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useDatabaseQuery({
-    key: ['readings', vehicleId, limit],
-    read: (executor) => listReadings(executor, vehicleId, { limit }),
-    keepsPreviousResult: true,
+export function useReadings(vehicleId: string): PagedQuery<Stored<OdometerReading>> {
+  return usePagedQuery({
+    key: ['readings', vehicleId],
+    read: (executor, limit) => listReadings(executor, vehicleId, { limit }),
+    pageSize: PAGE_SIZE,
   });
-  return {
-    query,
-    loadMore() {
-      if (query.data?.length === limit) setLimit(limit + PAGE_SIZE);
-    },
-  };
 }

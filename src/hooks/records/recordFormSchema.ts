@@ -29,16 +29,16 @@ export interface RecordFormOutput
 /** A line without a name or cost parses to null, and is left out of the record. */
 export type PartSchema = z.ZodType<PartLine | null, PartFormValues>;
 
-export function createPartSchema(fields: FieldSchemas, t: TFunction): PartSchema {
+export function createPartSchema(schemas: FieldSchemas, t: TFunction): PartSchema {
   const filledPart = z
     .object({
-      name: fields.text(MAX_PART_NAME_LENGTH),
-      quantity: fields.integer({
+      name: schemas.text(MAX_PART_NAME_LENGTH),
+      quantity: schemas.integer({
         minimum: 1,
         maximum: MAX_PART_QUANTITY,
         messages: { notInteger: t('record.part.quantityNotInteger') },
       }),
-      cost: allowBlank(fields.amount),
+      cost: allowBlank(schemas.amount),
     })
     .transform(({ name, quantity, cost }) => ({ name, costMinor: cost ?? 0, quantity }));
 
@@ -48,20 +48,20 @@ export function createPartSchema(fields: FieldSchemas, t: TFunction): PartSchema
 }
 
 export function createRecordFormSchema(
-  fields: FieldSchemas,
+  schemas: FieldSchemas,
   t: TFunction,
   currentDate: CalendarDate,
 ): z.ZodType<RecordFormOutput, RecordFormValues> {
   return (
     recordFormValuesSchema
       .extend({
-        date: fields.pastDate,
-        odometer: allowBlank(fields.odometer),
-        parts: z.array(createPartSchema(fields, t)),
-        labor: allowBlank(fields.amount),
-        total: allowBlank(fields.amount),
-        vendor: allowBlank(fields.text(MAX_VENDOR_LENGTH)),
-        notes: allowBlank(fields.text(MAX_NOTES_LENGTH)),
+        date: schemas.pastDate,
+        odometer: allowBlank(schemas.odometer),
+        parts: z.array(createPartSchema(schemas, t)),
+        labor: allowBlank(schemas.amount),
+        total: allowBlank(schemas.amount),
+        vendor: allowBlank(schemas.text(MAX_VENDOR_LENGTH)),
+        notes: allowBlank(schemas.text(MAX_NOTES_LENGTH)),
       })
       .transform(({ isOdometerAutomatic, labor, total, ...values }): RecordFormOutput => {
         const parts = values.parts.filter((part) => part !== null);

@@ -42,11 +42,11 @@ export function useRecordForm(
   const { t } = useTranslation();
   const showToast = useToast();
   const { photos } = useAccount();
-  const fields = useFieldSchemas();
+  const schemas = useFieldSchemas();
   const currentDate = useCurrentDate();
   const resolver = useMemo(
-    () => zodResolver(createRecordFormSchema(fields, t, currentDate)),
-    [fields, t, currentDate],
+    () => zodResolver(createRecordFormSchema(schemas, t, currentDate)),
+    [schemas, t, currentDate],
   );
   const form = useForm({
     mode: 'onTouched',

@@ -25,7 +25,7 @@ export type VehicleFormValues = z.input<VehicleFormSchema>;
 export type ParsedVehicleForm = z.output<VehicleFormSchema>;
 
 export function createVehicleFormSchema(
-  fields: FieldSchemas,
+  schemas: FieldSchemas,
   t: TFunction,
   currentDate: CalendarDate,
 ) {
@@ -33,23 +33,23 @@ export function createVehicleFormSchema(
   const yearMessage = t('vehicle.form.yearRange', yearRange);
   return z
     .object({
-      name: fields.text(MAX_VEHICLE_NAME_LENGTH),
-      make: allowBlank(fields.text(MAX_MAKE_AND_MODEL_LENGTH)),
-      model: allowBlank(fields.text(MAX_MAKE_AND_MODEL_LENGTH)),
+      name: schemas.text(MAX_VEHICLE_NAME_LENGTH),
+      make: allowBlank(schemas.text(MAX_MAKE_AND_MODEL_LENGTH)),
+      model: allowBlank(schemas.text(MAX_MAKE_AND_MODEL_LENGTH)),
       year: allowBlank(
-        fields.integer({
+        schemas.integer({
           ...yearRange,
           messages: { negative: yearMessage, tooLarge: yearMessage },
         }),
       ),
-      plate: allowBlank(fields.text(MAX_PLATE_LENGTH)),
+      plate: allowBlank(schemas.text(MAX_PLATE_LENGTH)),
       powertrain: z.enum(POWERTRAINS),
       hybridFuel: z.enum(HYBRID_FUELS).nullable(),
       unit: z.enum(DISTANCE_UNITS),
       unitChangeMode: z.enum(['convert', 'relabel']),
-      currentOdometer: fields.odometer,
-      purchaseDate: allowBlank(fields.pastDate),
-      purchaseOdometer: allowBlank(fields.odometer),
+      currentOdometer: schemas.odometer,
+      purchaseDate: allowBlank(schemas.pastDate),
+      purchaseOdometer: allowBlank(schemas.odometer),
     })
     .refine((values) => values.powertrain !== 'hybrid' || values.hybridFuel !== null, {
       path: ['hybridFuel'],

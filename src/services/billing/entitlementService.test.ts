@@ -49,7 +49,7 @@ describe('verification', () => {
     await expect.poll(readIsPro).toBe(true);
   });
 
-  it('does not let a slow answer undo a later purchase', async () => {
+  it('does not let a slow response undo a later purchase', async () => {
     const { services, entitlements, readIsPro } = await startAccount();
     let resolveEntitlement: (entitlement: Entitlement) => void = () => {};
     services.billing.getEntitlement = () =>
@@ -63,7 +63,7 @@ describe('verification', () => {
     expect(await readIsPro()).toBe(true);
   });
 
-  it('discards an answer that arrives after sign-out', async () => {
+  it('discards a response that arrives after sign-out', async () => {
     const { services, runtime, entitlements } = await startAccount();
     services.billing.setState({ latencyMs: 50 });
     const verification = entitlements.verify();

@@ -156,7 +156,7 @@ describe('refusals', () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  it('names the row whose open quote would swallow later rows', async () => {
+  it('names the row whose open quote would span later rows', async () => {
     await expect(
       readCells('Date,Work\n2026-01-15,"Rims\n2026-01-16,"Oil"\n'),
     ).rejects.toMatchObject({

@@ -26,8 +26,8 @@ export const CostsSection = memo(function CostsSection({
 }: RecordSectionProps): ReactElement {
   const { t } = useTranslation();
   const { fields: parts, append, remove } = useFieldArray({ control: form.control, name: 'parts' });
-  const fieldSchemas = useFieldSchemas();
-  const partSchema = useMemo(() => createPartSchema(fieldSchemas, t), [fieldSchemas, t]);
+  const schemas = useFieldSchemas();
+  const partSchema = useMemo(() => createPartSchema(schemas, t), [schemas, t]);
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
 
   function addPart(): void {

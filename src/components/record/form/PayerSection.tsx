@@ -14,13 +14,13 @@ export const PayerSection = memo(function PayerSection({
   session,
 }: RecordSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const fields = useFieldSchemas();
+  const schemas = useFieldSchemas();
   const [payer, dateText, odometerText] = useWatch({
     control: form.control,
     name: ['payer', 'date', 'odometer'],
   });
-  const date = fields.date.safeParse(dateText).data;
-  const odometer = fields.odometer.safeParse(odometerText).data ?? null;
+  const date = schemas.date.safeParse(dateText).data;
+  const odometer = schemas.odometer.safeParse(odometerText).data ?? null;
   if (payer === null || (date && !isPayerRelevant({ date, odometer }, session))) return null;
 
   return (

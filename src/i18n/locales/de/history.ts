@@ -2,7 +2,6 @@ import type { Translation } from '../translation';
 
 export const history: Translation<'history'> = {
   title: 'Verlauf',
-  allVehicles: 'Alle Fahrzeuge',
   search: 'Notizen, Teile, Werkstatt suchen',
   allCategories: 'Alle Kategorien',
   recordCount_one: '{{value}} Eintrag',

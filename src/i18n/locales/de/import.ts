@@ -16,7 +16,6 @@ export const importText: Translation<'import'> = {
     rows_other: '{{value}} Zeilen',
   },
   recordsAndReadings: '{{records}} und {{readings}}',
-  showMore: 'Mehr anzeigen',
   chooseFile: 'Datei wählen',
   chooseAnotherFile: 'Andere Datei wählen',
   start: {

@@ -14,8 +14,6 @@ export const statistics: Translation<'statistics'> = {
   opensHistory: 'Öffnet diese Einträge im Verlauf',
   byCategory: 'Nach Kategorie',
   byVehicle: 'Nach Fahrzeug',
-  showAll: 'Alle {{total}} anzeigen',
-  showFewer: 'Weniger anzeigen',
   exportPeriod: 'Zeitraum als CSV exportieren',
   empty: {
     title: 'Noch keine Ausgaben',

@@ -1,6 +1,5 @@
 export const history = {
   title: 'History',
-  allVehicles: 'All vehicles',
   search: 'Search notes, parts, vendors',
   allCategories: 'All categories',
   recordCount_one: '{{value}} record',

@@ -14,7 +14,6 @@ export const importText = {
     rows_other: '{{value}} rows',
   },
   recordsAndReadings: '{{records}} and {{readings}}',
-  showMore: 'Show more',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   start: {

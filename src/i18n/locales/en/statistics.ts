@@ -11,8 +11,6 @@ export const statistics = {
   opensHistory: 'Opens these records in History',
   byCategory: 'By category',
   byVehicle: 'By vehicle',
-  showAll: 'Show all {{total}}',
-  showFewer: 'Show fewer',
   exportPeriod: 'Export this period as CSV',
   empty: {
     title: 'No spend to show yet',

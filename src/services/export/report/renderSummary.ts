@@ -44,9 +44,7 @@ function renderFigures(report: Report): Markup {
     ${renderFigure(
       t('export.document.score'),
       health.score === null ? '—' : t('export.document.scoreValue', { score: health.score }),
-      health.score === null
-        ? t('health.score.notEnoughData')
-        : createHealthPhrases(t, formatter).describeKnownCount(health),
+      createHealthPhrases(t, formatter).getScoreCaption(health),
     )}
     ${report.includesCosts && renderSpendFigure(report)}
   </div>`;

@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SaveFailureNotice } from '@/components/form/SaveFailureNotice';
-import type { FileImportProps } from '@/components/import/FileImport';
-import { FileStatus } from '@/components/import/FileStatus';
-import { ImportProgress } from '@/components/import/ImportProgress';
-import { ImportStep } from '@/components/import/ImportStep';
 import { Button } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useArchivePlan } from '@/hooks/export/useExportQueries';
+import { useArchivePlan } from '@/hooks/import/useImportQueries';
 import { useImportWrite } from '@/hooks/import/useImportWrite';
 import { importArchive } from '@/services/export/archive/importArchive';
 import { ImportError } from '@/services/import/importError';
 
 import { ArchivePreview } from './ArchivePreview';
+import type { FileImportProps } from './FileImport';
+import { FileStatus } from './FileStatus';
+import { ImportProgress } from './ImportProgress';
+import { ImportStep } from './ImportStep';
 
 export function ArchiveImport({
   file,

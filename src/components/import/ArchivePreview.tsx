@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FileHeading, ImportTotal, SummaryNote } from '@/components/import/ImportSummary';
-import { PagedRows } from '@/components/import/PagedRows';
 import {
   Card,
   EmptyState,
   ListGroup,
   ListRow,
   Notice,
+  PagedRows,
   Section,
   Stat,
   StatRow,
@@ -18,6 +17,8 @@ import { useCurrency } from '@/hooks/useCurrency';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ArchivePlan } from '@/services/export/archive/planArchiveImport';
 import { spacing } from '@/theme';
+
+import { FileHeading, ImportTotal, SummaryNote } from './SummaryParts';
 
 interface ArchivePreviewProps {
   plan: ArchivePlan;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
+import { Button } from './Button';
 
 const PAGE_SIZE = 25;
 
@@ -10,7 +10,7 @@ interface PagedRowsProps<Item> {
   children: (visibleItems: Item[]) => ReactElement | ReactElement[];
 }
 
-/** Renders the start of a list that can be as long as the file, and more of it on request. */
+/** Renders the start of a list of any length, and more of it on request. */
 export function PagedRows<Item>({ items, children }: PagedRowsProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -20,7 +20,7 @@ export function PagedRows<Item>({ items, children }: PagedRowsProps<Item>): Reac
       {items.length > visibleCount && (
         <Button
           variant="text"
-          label={t('import.showMore')}
+          label={t('common.showMore')}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

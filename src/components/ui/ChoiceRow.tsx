@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { ListRow, OptionSheet, Text, type IconName } from '@/components/ui';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { OptionSheet } from './OptionSheet';
+import { Text } from './Text';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -12,7 +15,7 @@ interface ChoiceRowProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A setting's row, which shows the current choice and opens a sheet with the others. */
+/** A row that shows the current choice and opens a sheet with the others. */
 export function ChoiceRow<Value extends string | null>({
   title,
   icon,

@@ -2,8 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, ListItem, Text } from '@/components/ui';
 import { spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { ListItem } from './ListItem';
+import { Text } from './Text';
 
 interface TruncatedListProps<Item> {
   items: Item[];
@@ -24,9 +27,7 @@ export function TruncatedList<Item>({ items, renderItem }: TruncatedListProps<It
       {(isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT)).map(renderItem)}
       <ListItem onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
         <Text variant="label" tone="primary">
-          {isExpanded
-            ? t('statistics.showFewer')
-            : t('statistics.showAll', { total: items.length })}
+          {isExpanded ? t('common.showFewer') : t('common.showAll', { total: items.length })}
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} tone="primary" />
       </ListItem>
