@@ -56,7 +56,7 @@ export function ScoreRing({
         {score === null ? (
           <Icon name="help" size={diameter * 0.4} />
         ) : (
-          <Text variant={textVariant} weight="bold" maxFontSizeMultiplier={1.15}>
+          <Text variant={textVariant} weight="bold" maxFontSizeMultiplier={1}>
             {score}
           </Text>
         )}

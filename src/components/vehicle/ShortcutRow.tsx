@@ -13,17 +13,20 @@ export interface Shortcut {
 
 /** Four labels fit side by side in this width at the default text size. */
 const MIN_SINGLE_ROW_WIDTH = 320;
+/** From this width, the longest label also fits a quarter of the row. */
+const MIN_EQUAL_TILES_WIDTH = 360;
 
 /** Four tiles that lead to other screens, in two rows when the text is large. */
 export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const hasEqualTiles = width / fontScale >= MIN_EQUAL_TILES_WIDTH;
   return (
     <View style={[styles.row, !isSingleRow && styles.wrappedRow]}>
       {shortcuts.map(({ label, icon, href }) => (
         <Card
           key={icon}
-          style={[styles.tile, !isSingleRow && styles.wideTile]}
+          style={[styles.tile, hasEqualTiles && styles.equalTile, !isSingleRow && styles.wideTile]}
           onPress={() => router.push(href)}
         >
           <Icon name={icon} size={22} tone="primary" />
@@ -47,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: 10,
   },
+  equalTile: { flexBasis: '20%' },
   wideTile: { flexBasis: '40%' },
 });
