@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -19,10 +19,6 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
   const { clock, region } = runtime.services;
   const theme = useStore(runtime.settings, (settings) => settings.theme);
   const language = useStore(runtime.settings, (settings) => settings.language);
-
-  // The effects of the children run first, so the first screen's reads precede this check's.
-  useEffect(() => runtime.reminders.requestCheck(), [runtime]);
-
   return (
     <RuntimeContext value={runtime}>
       <CurrentDateProvider clock={clock}>

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSessionState } from '@/hooks/useSessionState';
 
@@ -10,6 +11,7 @@ import { useStackOptions } from './useStackOptions';
 
 export function RootLayout(): ReactElement {
   const { colors, scheme } = useTheme();
+  const { reminders } = useRuntime();
   const isSignedIn = useSessionState().status === 'signedIn';
 
   // The native stack's container has this background, which shows during a transition.
@@ -21,6 +23,9 @@ export function RootLayout(): ReactElement {
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);
   }, [colors.background]);
+
+  // The screens' effects run first, so their reads precede the launch's reminder check.
+  useEffect(() => reminders.requestCheck(), [reminders]);
 
   return (
     <ThemeProvider value={navigationTheme}>

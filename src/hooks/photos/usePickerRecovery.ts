@@ -12,8 +12,6 @@ import type { PhotoPicker } from '@/services/photos/photoPicker';
 /** Holds the path of the form whose picker is open. Android may stop the app during that time. */
 const OPEN_PICKER_KEY = 'openPhotoPicker';
 
-const openPickerSchema = z.object({ formPath: z.string() });
-
 function getFormPath({ original, vehicle, preset }: RecordFormSource): string {
   if (original) return `/records/${original.id}/edit`;
   return `/records/new?vehicleId=${vehicle.id}${preset ? `&itemKey=${preset.itemKey}` : ''}`;
@@ -40,7 +38,9 @@ export function useRecoverablePicker(source: RecordFormSource): PhotoPicker['pic
 
 async function reopenInterruptedForm(database: Database): Promise<void> {
   const content = await database.read((executor) => findDraft(executor, OPEN_PICKER_KEY));
-  const openPicker = openPickerSchema.safeParse(content).data;
+  // Returning first keeps zod from being evaluated on every start.
+  if (!content) return;
+  const openPicker = z.object({ formPath: z.string() }).safeParse(content).data;
   if (openPicker === undefined) return;
   await clearOpenPicker(database);
   router.push(openPicker.formPath);
