@@ -52,6 +52,10 @@ const TEXT_PROPS = '/^(accessibilityHint|accessibilityLabel|label|message|placeh
 
 const restrictedSyntax = [
   {
+    selector: 'ImportDeclaration[source.value="date-fns"]',
+    message: 'Import from date-fns/<function>: Metro bundles all 300 modules of the index.',
+  },
+  {
     selector: 'Property[key.name=/^(notation|signDisplay)$/]',
     message: "Hermes on iOS ignores Intl.NumberFormat's notation and signDisplay options.",
   },

@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 
 import type { ReminderCheckResult } from '@/db/reminders/reminderCheck';
 import type { Alert } from '@/domain/alerts';

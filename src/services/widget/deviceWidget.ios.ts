@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { once } from 'es-toolkit';
 import { createWidget } from 'expo-widgets';
 
