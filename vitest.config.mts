@@ -15,7 +15,7 @@ export default defineConfig({
     coverage: {
       include: ['src/{domain,db,services}/**/*.ts'],
       // Device adapters need native modules, which Node cannot load.
-      exclude: ['**/device[A-Z]*.ts', '**/createDeviceServices.ts', '**/generated/**'],
+      exclude: ['**/device[A-Z]*.ts', '**/generated/**'],
       reporter: ['text', 'html'],
     },
     projects: [

@@ -6,6 +6,7 @@ import {
   listNewAlerts,
   listRetainedNotifications,
   listUpcomingAlerts,
+  type Notification,
   type UpcomingAlert,
 } from '@/domain/alerts';
 import { type DueItem, listStaleOdometerItems } from '@/domain/dueItems';
@@ -76,7 +77,7 @@ async function updateNotifications(
   transaction: Transaction,
   summaries: VehicleHealthSummary[],
   currentDate: CalendarDate,
-) {
+): Promise<{ retained: Notification[]; newAlerts: Alert[] }> {
   const stored = await listNotifications(transaction);
   const retained = listRetainedNotifications(summaries, stored, currentDate);
   const removedIds = difference(stored, retained).map(({ id }) => id);

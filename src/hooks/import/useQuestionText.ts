@@ -33,7 +33,7 @@ export function useQuestionText(ambiguity: Ambiguity): QuestionText {
       return {
         title: t('import.questions.dateOrder.title', { example: ambiguity.example }),
         options: ambiguity.options.map((value) => {
-          const date = ambiguity.readings[value];
+          const date = ambiguity.datesByOrder[value];
           return {
             value,
             label: date ? formatDate(date) : t('import.questions.dateOrder.noDate'),

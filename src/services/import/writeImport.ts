@@ -8,8 +8,7 @@ import type { PurchaseChange } from '@/db/schema';
 import { findVehicle } from '@/db/vehicles/vehicleQueries';
 import { createVehicles, saveVehicles } from '@/db/vehicles/vehicleWrites';
 import type { ServiceRecord } from '@/domain/model';
-import type { TaskOptions } from '@/services/tasks/progress';
-import { createScheduler } from '@/services/tasks/scheduler';
+import { createWorkReporter, type TaskOptions } from '@/services/tasks/progress';
 
 import { prepareCustomItems } from './customItemLinks';
 import { deriveRowId } from './plan/identity';
@@ -87,22 +86,15 @@ async function writeEntries(
   }
 }
 
-/** Writes `plan` through the ordinary write paths, and notes each row so that it can be undone. */
+/** Writes `plan` through the ordinary write paths, and adds each row to a batch that can be undone. */
 export async function writeImport(
   transaction: Transaction,
   plan: ImportPlan,
-  { onProgress, signal }: TaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<ImportBatch> {
-  const scheduler = createScheduler(signal);
   const batchId = transaction.createUuid();
   const vehiclePlans = plan.vehicles.filter(({ isAffected }) => isAffected);
-  let writtenRowCount = 0;
-
-  function reportWrittenRows(rowCount: number): Promise<void> {
-    writtenRowCount += rowCount;
-    onProgress?.(writtenRowCount / (plan.recordCount + plan.readingCount));
-    return scheduler.yieldIfDue();
-  }
+  const reportWrittenRows = createWorkReporter(options, () => plan.recordCount + plan.readingCount);
 
   const newVehicles = vehiclePlans
     .filter(({ target }) => target === NEW_VEHICLE)

@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit';
 
 import type { ChangeTopic } from '@/db/database';
+import { coalesceRuns } from '@/services/tasks/coalesceRuns';
 
 import { type AccountScope, runOnAbort } from '../account/accountScope';
-import { coalesceRuns } from '../account/coalesceRuns';
 import type { SyncEngine } from '../sync/syncEngine';
 import { createPhotoStore, type PhotoStore } from './photoStore';
 import { processUploadQueue } from './uploadQueue';

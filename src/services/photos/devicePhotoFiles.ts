@@ -1,12 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { deleteIfPresent } from '@/services/storage/deviceFiles';
+
 import type { PhotoFiles } from './photoFiles';
 
 const TEMPORARY_FILE_NAME = 'incomplete.tmp';
-
-export function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
 
 export const devicePhotoFiles: PhotoFiles = {
   getDirectory(storageId) {

@@ -8,8 +8,9 @@ import {
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
 
+import { deleteIfPresent } from '@/services/storage/deviceFiles';
+
 import { convertToJpeg } from './deviceImageConversion';
-import { deleteIfPresent } from './devicePhotoFiles';
 import type { PhotoPicker, PickedPhoto } from './photoPicker';
 
 /** Deletes both files from the cache directory. The picker's copy still has its location tags. */

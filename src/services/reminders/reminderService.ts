@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { memoize, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -10,6 +9,7 @@ import { findWorstItem } from '@/domain/vehicleHealth';
 import { createFormatter } from '@/i18n/formatter';
 import { createI18n } from '@/i18n/i18n';
 import type { Localization } from '@/i18n/reminderPhrases';
+import { coalesceRuns } from '@/services/tasks/coalesceRuns';
 
 import type { Account } from '../account/account';
 import { runOnAbort } from '../account/accountScope';
@@ -64,8 +64,7 @@ export function startReminderService(
     hasCheckFailed: false,
   }));
   const dispatchPlan = createDispatcher(notifier);
-  const checkMutex = new Mutex();
-  let queuedCheck: Promise<void> | null = null;
+  const runCheck = coalesceRuns(checkSession);
   let checkedDate: CalendarDate | null = null;
 
   const getLocalization = memoize((language: LanguagePreference): Localization => ({
@@ -111,7 +110,6 @@ export function startReminderService(
   }
 
   async function checkSession(): Promise<void> {
-    queuedCheck = null;
     const state = session.store.getState();
     const localization = getLocalization(settings.getState().language);
     try {
@@ -122,11 +120,6 @@ export function startReminderService(
       status.setState({ hasCheckFailed: true });
       throw error;
     }
-  }
-
-  function runCheck(): Promise<void> {
-    queuedCheck ??= checkMutex.runExclusive(checkSession);
-    return queuedCheck;
   }
 
   function requestCheck(): void {

@@ -3,19 +3,17 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteIfPresent } from '@/services/storage/deviceFiles';
+
 import { convertToJpeg } from '../photos/deviceImageConversion';
 import { type FileSharing, MIME_TYPES, type SharedFileType } from './fileSharing';
 
 const ROOT_DIRECTORY_NAME = 'exports';
 
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
-}
-
 /** The unique parent directory keeps a canceled export from writing into its successor. */
 function prepareFile(baseName: string, extension: SharedFileType | 'jpg'): File {
   const typeDirectory = new Directory(Paths.cache, ROOT_DIRECTORY_NAME, extension);
-  deleteDirectory(typeDirectory);
+  deleteIfPresent(typeDirectory);
   const directory = new Directory(typeDirectory, randomUUID());
   directory.create({ intermediates: true });
   return new File(directory, `${baseName}.${extension}`);
@@ -69,5 +67,5 @@ export const deviceFileSharing: FileSharing = {
     return `data:image/jpeg;base64,${base64}`;
   },
 
-  deleteFiles: () => deleteDirectory(new Directory(Paths.cache, ROOT_DIRECTORY_NAME)),
+  deleteFiles: () => deleteIfPresent(new Directory(Paths.cache, ROOT_DIRECTORY_NAME)),
 };

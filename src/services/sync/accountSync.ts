@@ -6,7 +6,7 @@ import { postSyncRequest } from './syncProtocol';
 import { createSyncSocket } from './syncSocket';
 import { classifySyncFailure } from './syncStatus';
 
-/** Lets a burst of saves travel in one request. */
+/** Batches a burst of saves into one request. */
 const SAVE_DEBOUNCE_MS = 500;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;

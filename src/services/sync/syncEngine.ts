@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ChangeTopic, Database } from '@/db/database';
 import { readSyncState, updateSyncState } from '@/db/sync/syncState';
+import { coalesceRuns } from '@/services/tasks/coalesceRuns';
 
-import { coalesceRuns } from '../account/coalesceRuns';
 import {
   completeExchange,
   DEFAULT_LIMITS,

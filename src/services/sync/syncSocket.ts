@@ -9,7 +9,7 @@ const MAX_RECONNECTION_DELAY_MS = 60_000;
 export type WebSocketClass = new (url: string) => unknown;
 
 export interface SyncSocket {
-  /** Connects at once, replacing a connection that may have died silently. */
+  /** Connects at once, replacing a connection that may be half-open. */
   reconnect(): void;
   close(): void;
 }

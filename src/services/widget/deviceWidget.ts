@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
 
 import { toCalendarDate } from '@/domain/calendarDate';
+import type { CalendarDate } from '@/domain/model';
 import { createI18n } from '@/i18n/i18n';
 
 import { getDeviceRegion } from '../locale/deviceRegion';
@@ -12,7 +17,7 @@ import { buildSignedOutSnapshot } from './widgetSnapshot';
 
 const SNAPSHOT_KEY = 'widgetSnapshot';
 
-async function loadSnapshot(currentDate: string): Promise<WidgetSnapshot> {
+async function loadSnapshot(currentDate: CalendarDate): Promise<WidgetSnapshot> {
   const json = await AsyncStorage.getItem(SNAPSHOT_KEY);
   if (json !== null) return JSON.parse(json) as WidgetSnapshot;
   // The widget was added before the app's first launch.
@@ -20,7 +25,7 @@ async function loadSnapshot(currentDate: string): Promise<WidgetSnapshot> {
   return buildSignedOutSnapshot(t, currentDate);
 }
 
-async function renderStoredSnapshot({ width }: { width: number }) {
+async function renderStoredSnapshot({ width }: { width: number }): Promise<WidgetRepresentation> {
   const currentDate = toCalendarDate(new Date());
   const snapshot = await loadSnapshot(currentDate);
   return renderAndroidWidget(selectWidgetContent(snapshot, currentDate), width);

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@/domain/model';
 import type { Scheduler } from '@/services/tasks/scheduler';
 
 import type { SourceEntry, SourceLayout } from '../formats/sourceFormat';
-import { type DateReadings, parseDateCell, removeTimeOfDay } from '../values/dates';
+import { type DatesByOrder, parseDateCell, removeTimeOfDay } from '../values/dates';
 import { inferDateOrder, inferDecimalMark } from '../values/fileConventions';
 import { type DecimalMark, type NumberCell, splitNumberCell } from '../values/numbers';
 import type { Ambiguity, ImportChoices, ImportContext } from './planTypes';
@@ -21,13 +21,13 @@ export async function decideConventions(
   options: { choices: ImportChoices; context: ImportContext; scheduler: Scheduler },
 ): Promise<FileConventions> {
   const { choices, context, scheduler } = options;
-  const readingsByText = new Map<string, DateReadings>();
+  const datesByText = new Map<string, DatesByOrder>();
   const amountsByText = new Map<string, NumberCell>();
 
   await scheduler.forEach(entries, (entry) => {
     const dateText = removeTimeOfDay(entry.date);
-    if (!readingsByText.has(dateText)) {
-      readingsByText.set(dateText, parseDateCell(dateText, context.currentDate));
+    if (!datesByText.has(dateText)) {
+      datesByText.set(dateText, parseDateCell(dateText, context.currentDate));
     }
     if (entry.kind !== 'cost') return;
     for (const text of [entry.total, entry.labor, entry.partsCost]) {
@@ -36,19 +36,19 @@ export async function decideConventions(
     }
   });
 
-  const dateOrder = inferDateOrder(readingsByText, layout.dateOrder, context.dateOrder);
+  const dateOrder = inferDateOrder(datesByText, layout.dateOrder, context.dateOrder);
   const decimalMark = inferDecimalMark([...amountsByText.values()], layout.decimalMark);
   const ambiguities: Ambiguity[] = [];
   if (dateOrder.ambiguity) {
-    const readings = parseDateCell(dateOrder.ambiguity.example, context.currentDate);
-    ambiguities.push({ kind: 'dateOrder', ...dateOrder.ambiguity, readings });
+    const datesByOrder = parseDateCell(dateOrder.ambiguity.example, context.currentDate);
+    ambiguities.push({ kind: 'dateOrder', ...dateOrder.ambiguity, datesByOrder });
   }
   if (decimalMark.ambiguity) ambiguities.push({ kind: 'decimalMark', ...decimalMark.ambiguity });
 
   const order = choices.dateOrder ?? dateOrder.value;
   return {
     decimalMark: choices.decimalMark ?? decimalMark.value,
-    getDate: (text) => readingsByText.get(removeTimeOfDay(text))?.[order] ?? null,
+    getDate: (text) => datesByText.get(removeTimeOfDay(text))?.[order] ?? null,
     ambiguities,
   };
 }

@@ -10,7 +10,7 @@ import type { RecordError } from '@/domain/recordValidation';
 import type { Separator } from '../file/separator';
 import type { ColumnMapping } from '../formats/columnMapping';
 import type { CostType, ImportFormat, SourceVehicle } from '../formats/sourceFormat';
-import type { DateOrder, DateReadings } from '../values/dates';
+import type { DateOrder, DatesByOrder } from '../values/dates';
 import type { DecimalMark } from '../values/numbers';
 
 /** What the account and the phone supply where a file is silent. */
@@ -60,7 +60,7 @@ export interface ImportChoices {
 /** A question about the file. Its answer is the `ImportChoices` property that `kind` names. */
 export type Ambiguity =
   | { kind: 'separator'; options: Separator[] }
-  | { kind: 'dateOrder'; options: DateOrder[]; example: string; readings: DateReadings }
+  | { kind: 'dateOrder'; options: DateOrder[]; example: string; datesByOrder: DatesByOrder }
   | { kind: 'decimalMark'; options: DecimalMark[]; example: string }
   | { kind: 'currency'; options: { currency: string; rowCount: number }[] }
   | { kind: 'earlierPayer'; recordCount: number }

@@ -7,7 +7,7 @@ export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What a cell means under each order. An order under which it is no date is null. */
-export type DateReadings = Record<DateOrder, CalendarDate | null>;
+export type DatesByOrder = Record<DateOrder, CalendarDate | null>;
 
 const MAX_DATE_CELL_LENGTH = 60;
 
@@ -79,33 +79,33 @@ export function removeTimeOfDay(text: string): string {
   return text.length > MAX_DATE_CELL_LENGTH ? '' : text.replace(TIME_OF_DAY, '');
 }
 
-function repeatReading(date: CalendarDate | null): DateReadings {
+function repeatForEachOrder(date: CalendarDate | null): DatesByOrder {
   return { monthFirst: date, dayFirst: date, yearFirst: date };
 }
 
 /** A time of day and its zone are ignored: the date stays as it is written. */
-export function parseDateCell(text: string, currentDate: CalendarDate): DateReadings {
+export function parseDateCell(text: string, currentDate: CalendarDate): DatesByOrder {
   const dateText = normalizeSearchText(normalizeNumberText(removeTimeOfDay(text))).replace(
     LEADING_WEEKDAY,
     '',
   );
   const match = NUMERIC_DATE.exec(dateText);
-  if (match === null) return repeatReading(parseUnambiguousDate(dateText, currentDate));
+  if (match === null) return repeatForEachOrder(parseUnambiguousDate(dateText, currentDate));
 
   const [, first = '', second, third = ''] = match;
   const yearFirst = buildDate([first, second, third], currentDate);
-  if (first.length === 4) return repeatReading(yearFirst);
+  if (first.length === 4) return repeatForEachOrder(yearFirst);
 
   return {
     monthFirst: buildDate([third, first, second], currentDate),
     dayFirst: buildDate([third, second, first], currentDate),
-    // Nearly every two-digit day could be a year, so only a past date counts as that reading.
+    // Nearly every two-digit day could be a year, so only a past date counts in that order.
     yearFirst: yearFirst !== null && yearFirst <= currentDate ? yearFirst : null,
   };
 }
 
 export function isDateCell(text: string): boolean {
-  const readings = parseDateCell(text, MAX_CALENDAR_DATE);
+  const datesByOrder = parseDateCell(text, MAX_CALENDAR_DATE);
   // A bare number may be a date's serial number, but more often it is an odometer value.
-  return !/^\d+([.,]\d+)?$/.test(text) && Object.values(readings).some((date) => date !== null);
+  return !/^\d+([.,]\d+)?$/.test(text) && Object.values(datesByOrder).some((date) => date !== null);
 }

@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 
-import { DATE_ORDERS, type DateOrder, type DateReadings } from './dates';
+import { DATE_ORDERS, type DateOrder, type DatesByOrder } from './dates';
 import { type DecimalMark, findDecimalMark, isAmbiguousNumber, type NumberCell } from './numbers';
 
 /** A convention as inferred from a whole file. */
@@ -14,19 +14,19 @@ export interface Inference<Value> {
 const DOTTED_DATE = /^\d{1,2}\. ?\d{1,2}\./;
 
 /**
- * `readingsByText` holds every distinct date cell. `declaredOrder` is what the format states, and
+ * `datesByText` holds every distinct date cell. `declaredOrder` is what the format states, and
  * `localeOrder` is only a guess, which is proposed when the dates leave the order open.
  */
 export function inferDateOrder(
-  readingsByText: Map<string, DateReadings>,
+  datesByText: Map<string, DatesByOrder>,
   declaredOrder: DateOrder | undefined,
   localeOrder: DateOrder,
 ): Inference<DateOrder> {
-  const dates = [...readingsByText].filter(([, readings]) =>
-    DATE_ORDERS.some((order) => readings[order] !== readings.dayFirst),
+  const dates = [...datesByText].filter(([, datesByOrder]) =>
+    DATE_ORDERS.some((order) => datesByOrder[order] !== datesByOrder.dayFirst),
   );
   const countValidDates = (order: DateOrder): number =>
-    dates.filter(([, readings]) => readings[order] !== null).length;
+    dates.filter(([, datesByOrder]) => datesByOrder[order] !== null).length;
   const highestCount = Math.max(...DATE_ORDERS.map(countValidDates));
   const bestOrders = DATE_ORDERS.filter((order) => countValidDates(order) === highestCount);
 
