@@ -73,11 +73,12 @@ export function ComparisonRow({ ranked, unit, isStacked }: ComparisonRowProps): 
               </View>
               {figure === 'score' ? (
                 <ProgressBar
+                  isAnimated={false}
                   value={(figures.score ?? 0) / MAX_SCORE}
                   tone={STATUS_TONES[health.scoreTone]}
                 />
               ) : (
-                <ProgressBar value={ranked.ranks[figure].fraction} />
+                <ProgressBar isAnimated={false} value={ranked.ranks[figure].fraction} />
               )}
               {bestLabel && (
                 <Badge variant="plain" tone="primary" icon="trophy" label={bestLabel} />

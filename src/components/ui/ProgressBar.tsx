@@ -16,22 +16,19 @@ interface ProgressBarProps {
   color?: string;
   /** Without a label the bar is hidden from screen readers, for a row whose text has the value. */
   label?: string;
+  /** False in a virtualized list, where a recycled bar would animate from another row's value. */
+  isAnimated?: boolean;
 }
 
-/** Reanimated skips the animation when the system's reduced motion setting is on. */
 export function ProgressBar({
   value,
   tone = 'primary',
   color,
   label,
+  isAnimated = true,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percentage = clamp(value, 0, 1) * 100;
-  const animatedPercentage = useSharedValue(0);
-  useEffect(() => {
-    animatedPercentage.set(withTiming(percentage, { duration: ANIMATION_DURATION_MS }));
-  }, [animatedPercentage, percentage]);
-  const widthStyle = useAnimatedStyle(() => ({ width: `${animatedPercentage.get()}%` }));
   const backgroundColor = color ?? getToneColors(colors, tone).foreground;
 
   return (
@@ -45,9 +42,28 @@ export function ProgressBar({
       aria-valuenow={Math.round(percentage)}
       style={[styles.track, { backgroundColor: colors.outline }]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor }, widthStyle]} />
+      {isAnimated ? (
+        <AnimatedFill percentage={percentage} backgroundColor={backgroundColor} />
+      ) : (
+        <View style={[styles.fill, { backgroundColor, width: `${percentage}%` }]} />
+      )}
     </View>
   );
+}
+
+interface AnimatedFillProps {
+  percentage: number;
+  backgroundColor: string;
+}
+
+/** Reanimated skips the animation when the system's reduced motion setting is on. */
+function AnimatedFill({ percentage, backgroundColor }: AnimatedFillProps): ReactElement {
+  const animatedPercentage = useSharedValue(0);
+  useEffect(() => {
+    animatedPercentage.set(withTiming(percentage, { duration: ANIMATION_DURATION_MS }));
+  }, [animatedPercentage, percentage]);
+  const widthStyle = useAnimatedStyle(() => ({ width: `${animatedPercentage.get()}%` }));
+  return <Animated.View style={[styles.fill, { backgroundColor }, widthStyle]} />;
 }
 
 const styles = StyleSheet.create({
