@@ -50,10 +50,14 @@ interface DatabaseOptions {
   createUuid: () => string;
 }
 
+/** SQLite allocates it on demand. Its default of 2 MB does not hold the indexes of a fleet. */
+const MAX_PAGE_CACHE_KIB = 64 * 1024;
+
 export async function openDatabase(options: DatabaseOptions): Promise<Database> {
   const { connection, getNow, createUuid } = options;
   try {
     await connection.execute('pragma journal_mode = wal');
+    await connection.execute(`pragma cache_size = -${MAX_PAGE_CACHE_KIB}`);
     await migrateDatabase(connection);
   } catch (error) {
     await connection.close();
