@@ -8,6 +8,8 @@ import type { PhotoPicker } from '@/services/photos/photoPicker';
 export const browserPhotoFiles: PhotoFiles = {
   getDirectory(storageId) {
     const cacheName = `photos-${storageId}`;
+    // As on a phone, a file keeps its URI. A new one would make its image load again.
+    const urisByFileName = new Map<string, string>();
 
     async function findBlob(fileName: string): Promise<Blob | undefined> {
       return (await caches.match(`/${fileName}`, { cacheName }))?.blob();
@@ -22,13 +24,17 @@ export const browserPhotoFiles: PhotoFiles = {
     return {
       async findUri(fileName) {
         const blob = await findBlob(fileName);
-        return blob ? URL.createObjectURL(blob) : null;
+        if (blob === undefined) return null;
+        const uri = urisByFileName.get(fileName) ?? URL.createObjectURL(blob);
+        urisByFileName.set(fileName, uri);
+        return uri;
       },
       readBytes: async (fileName) => new Uint8Array(await (await readBlob(fileName)).arrayBuffer()),
       openFormFile: readBlob,
       async writeFile(fileName, bytes) {
         const blob = new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' });
         await (await caches.open(cacheName)).put(`/${fileName}`, new Response(blob));
+        urisByFileName.delete(fileName);
       },
       async deleteFile(fileName) {
         await (await caches.open(cacheName)).delete(`/${fileName}`);
